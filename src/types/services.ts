@@ -79,8 +79,8 @@ export interface AppServices {
   createId(): string;
   /** Resolves with the hexadecimal digest. */
   computeSha256(bytes: Uint8Array<ArrayBuffer>): Promise<string>;
-  /** Resolves with the URI of a temporary JPEG, for `FileStore.importFile`. */
-  createThumbnail(videoUri: string, timeSec: number): Promise<string>;
+  /** Resolves with the URI of a temporary JPEG, for `FileStore.importFile`, or null where nothing shows thumbnails. */
+  createThumbnail(videoUri: string, timeSec: number): Promise<string | null>;
   shareVideo(uri: string): Promise<void>;
   /** Writes the technical cause of a failure to the local log. */
   logError(error: unknown): void;

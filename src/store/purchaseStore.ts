@@ -1,0 +1,22 @@
+import { createStore } from "zustand/vanilla";
+import type { Entitlement, Product } from "../types/billing";
+
+export type PurchaseStatus =
+  "idle" | "processing" | "pending" | "success" | "error" | "nothingToRestore";
+
+export interface PurchaseState {
+  entitlement: Entitlement;
+  purchaseStatus: PurchaseStatus;
+  /** Null while it loads, and when the store is unreachable. */
+  product: Product | null;
+  isLoadingProduct: boolean;
+}
+
+export function createPurchaseStore() {
+  return createStore<PurchaseState>()(() => ({
+    entitlement: { isPro: false, purchaseId: null, verifiedAt: null },
+    purchaseStatus: "idle",
+    product: null,
+    isLoadingProduct: false,
+  }));
+}

@@ -1,0 +1,162 @@
+import pLimit from "p-limit";
+import { getVideoLimit } from "../../domain/tierLimits";
+import { getSourcePath } from "../../domain/videoPaths";
+import { getErrorCode, hasErrorCode } from "../../types/errors";
+import type { PickedVideo } from "../../types/files";
+import type { SourceKind, VideoItem } from "../../types/video";
+import type { WorkflowContext } from "../workflowContext";
+import { createFingerprint } from "./fingerprint";
+import type { VideoLoader } from "./videoLoader";
+
+/** Rows appear a chunk at a time: soon, but without one list update per video. */
+const CHUNK_SIZE = 20;
+
+/** Why a picked video added no row. */
+const SKIP_REASONS = [
+  "duplicatesSkipped",
+  "sourcesRestored",
+  "batchLimitReached",
+] as const;
+
+type SkipReason = (typeof SKIP_REASONS)[number];
+
+export type VideoImporter = ReturnType<typeof createVideoImporter>;
+
+export function createVideoImporter(
+  context: WorkflowContext,
+  loader: VideoLoader,
+) {
+  const { services, stores } = context;
+  const { fileStore, logError } = services;
+  const { getVideo, findByFingerprint, addVideos, applyEvent } =
+    stores.videos.getState();
+  const { showNotice } = stores.notices.getState();
+  // Overlapping imports would both count the same free slots.
+  const runExclusively = pLimit(1);
+
+  function createVideoItem(
+    { name, sourceKind, assetId }: PickedVideo,
+    fingerprint: string,
+    sortIndex: number,
+  ): VideoItem {
+    const id = services.createId();
+    return {
+      id,
+      sortIndex,
+      name,
+      fingerprint,
+      sourceKind,
+      assetId,
+      addedAt: new Date().toISOString(),
+      sourcePath: getSourcePath(id, name),
+      thumbnailPath: null,
+      state: "loading",
+      metadata: null,
+      settings: null,
+      attempts: 0,
+      output: null,
+      errorCode: null,
+    };
+  }
+
+  async function discardPick(pick: PickedVideo) {
+    await fileStore.discardTemporaryCopy(pick.uri).catch(logError);
+  }
+
+  /** The system can clear the cache; picking the video again replaces the app's copy. */
+  async function handleDuplicate(
+    pick: PickedVideo,
+    video: VideoItem,
+  ): Promise<SkipReason> {
+    if (
+      loader.isLoading(video.id) ||
+      (await fileStore.hasFile(video.sourcePath))
+    ) {
+      await discardPick(pick);
+      return "duplicatesSkipped";
+    }
+    applyEvent(video.id, { type: "reloadRequested" });
+    loader.loadVideo(video, pick.uri);
+    return "sourcesRestored";
+  }
+
+  async function importChunk(picks: PickedVideo[]): Promise<SkipReason[]> {
+    const skipReasons: SkipReason[] = [];
+    const additions = new Map<string, { video: VideoItem; uri: string }>();
+    const { videoIds } = stores.videos.getState();
+    const { isPro } = stores.purchase.getState().entitlement;
+    const freeSlotCount = getVideoLimit(isPro) - videoIds.length;
+    const firstSortIndex =
+      (getVideo(videoIds.at(-1) ?? "")?.sortIndex ?? -1) + 1;
+
+    for (const pick of picks) {
+      const fingerprint = await createFingerprint(services, pick);
+      const existingVideo = findByFingerprint(fingerprint);
+      if (existingVideo) {
+        skipReasons.push(await handleDuplicate(pick, existingVideo));
+      } else if (additions.has(fingerprint)) {
+        skipReasons.push("duplicatesSkipped");
+        await discardPick(pick);
+      } else if (additions.size >= freeSlotCount) {
+        skipReasons.push("batchLimitReached");
+        await discardPick(pick);
+      } else {
+        const sortIndex = firstSortIndex + additions.size;
+        const video = createVideoItem(pick, fingerprint, sortIndex);
+        additions.set(fingerprint, { video, uri: pick.uri });
+      }
+    }
+
+    addVideos([...additions.values()].map(({ video }) => video));
+    for (const { video, uri } of additions.values()) {
+      loader.loadVideo(video, uri);
+    }
+    return skipReasons;
+  }
+
+  /** Resolves when the rows are in the list; their metadata loads afterwards. */
+  function importVideos(picks: readonly PickedVideo[]): Promise<void> {
+    return runExclusively(async () => {
+      const skipReasons: SkipReason[] = [];
+      for (let index = 0; index < picks.length; index += CHUNK_SIZE) {
+        const chunk = picks.slice(index, index + CHUNK_SIZE);
+        skipReasons.push(...(await importChunk(chunk)));
+      }
+      for (const kind of SKIP_REASONS) {
+        const count = skipReasons.filter((reason) => reason === kind).length;
+        if (count > 0) {
+          showNotice({ kind, count });
+        }
+      }
+    });
+  }
+
+  /** Opens a picker and imports the selection. Failures other than a denial become a notice. */
+  async function pickAndImportVideos(
+    sourceKind: SourceKind,
+  ): Promise<{ isAccessDenied: boolean }> {
+    if (stores.batch.getState().isImporting) {
+      return { isAccessDenied: false };
+    }
+    stores.batch.setState({ isImporting: true });
+    try {
+      await importVideos(await services.picker.pickVideos(sourceKind));
+    } catch (error) {
+      if (hasErrorCode(error, "access_denied")) {
+        return { isAccessDenied: true };
+      }
+      logError(error);
+      const errorCode = getErrorCode(
+        error,
+        ["not_enough_storage", "download_failed"],
+        "picker_failed",
+      );
+      showNotice({ kind: "importFailed", errorCode });
+    } finally {
+      stores.batch.setState({ isImporting: false });
+    }
+    return { isAccessDenied: false };
+  }
+
+  return { importVideos, pickAndImportVideos };
+}

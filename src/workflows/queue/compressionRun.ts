@@ -1,0 +1,191 @@
+import { getConcurrencyLimit, getVideoLimit } from "../../domain/tierLimits";
+import { canQueueVideo } from "../../domain/videoTransitions";
+import type { EncodingProgress } from "../../types/encoding";
+import {
+  getErrorCode,
+  hasErrorCode,
+  VIDEO_ERROR_CODES,
+} from "../../types/errors";
+import type { VideoItem } from "../../types/video";
+import { deleteFilesIfRemoved, type WorkflowContext } from "../workflowContext";
+import { runAttempt } from "./runAttempt";
+import { createRunTracker } from "./runTracker";
+
+/** What happened around an attempt, which decides whether its failure is the video's own. */
+interface AttemptConditions {
+  hasSharedCodecs: boolean;
+  hasBeenInBackground: boolean;
+}
+
+export type CompressionRun = ReturnType<typeof createCompressionRun>;
+
+/** One run, from its first queued video until `onEnd`. It advances on promises and events only. */
+export function createCompressionRun(
+  context: WorkflowContext,
+  onEnd: (wasCancelled: boolean) => void,
+) {
+  const { services, stores } = context;
+  const { getVideo, applyEvent } = stores.videos.getState();
+  const tracker = createRunTracker(context);
+  const queuedIds = new Set<string>();
+  /** An attempt holds its slot until the encoder settles, also after a cancel. */
+  const activeAttempts = new Map<string, AttemptConditions>();
+  let codecSessionLimit = Infinity;
+  let pendingAdditionCount = 0;
+  let isPausedUntilForeground = false;
+  let cancellationCount = 0;
+  let wasCancelled = false;
+
+  function hasFreeSlot() {
+    const tierLimit = getConcurrencyLimit(
+      stores.purchase.getState().entitlement.isPro,
+      stores.device.getState().isLowPowerMode,
+    );
+    return (
+      !isPausedUntilForeground &&
+      activeAttempts.size < Math.min(tierLimit, codecSessionLimit)
+    );
+  }
+
+  function advanceQueue() {
+    for (const id of queuedIds) {
+      if (!hasFreeSlot()) {
+        break;
+      }
+      if (!activeAttempts.has(id)) {
+        queuedIds.delete(id);
+        const video = applyEvent(id, { type: "started" });
+        if (video) {
+          void compressVideo(video);
+        }
+      }
+    }
+    if (queuedIds.size + activeAttempts.size + pendingAdditionCount === 0) {
+      onEnd(wasCancelled);
+    }
+  }
+
+  function handleFailure(
+    { id, attempts: attempt }: VideoItem,
+    error: unknown,
+    conditions: AttemptConditions,
+  ) {
+    const wasRefusedCodec =
+      hasErrorCode(error, "codec_unavailable") && conditions.hasSharedCodecs;
+    const wasSuspended =
+      hasErrorCode(error, "interrupted") && conditions.hasBeenInBackground;
+
+    if (wasRefusedCodec || wasSuspended) {
+      const video = applyEvent(id, { type: "requeued", attempt });
+      if (video) {
+        queuedIds.add(id);
+        tracker.addVideo(video);
+      }
+      if (wasRefusedCodec) {
+        codecSessionLimit = Math.max(1, activeAttempts.size - 1);
+      } else {
+        isPausedUntilForeground = !services.device.isForeground();
+      }
+      return;
+    }
+    const errorCode = getErrorCode(error, VIDEO_ERROR_CODES, "encoder_failed");
+    if (applyEvent(id, { type: "failed", attempt, errorCode })) {
+      services.logError(error);
+      tracker.finishVideo(id, false);
+    }
+  }
+
+  async function compressVideo(video: VideoItem) {
+    const { id } = video;
+    const conditions = {
+      hasSharedCodecs: false,
+      hasBeenInBackground: !services.device.isForeground(),
+    };
+    activeAttempts.set(id, conditions);
+    for (const activeConditions of activeAttempts.values()) {
+      activeConditions.hasSharedCodecs ||= activeAttempts.size > 1;
+    }
+
+    function handleProgress(progress: EncodingProgress) {
+      const current = getVideo(id);
+      if (
+        current?.state === "compressing" &&
+        current.attempts === video.attempts
+      ) {
+        tracker.reportProgress(id, progress);
+      }
+    }
+
+    await runAttempt(context, video, handleProgress, () =>
+      tracker.finishVideo(id, true),
+    ).catch((error) => handleFailure(video, error, conditions));
+    await deleteFilesIfRemoved(context, id);
+    activeAttempts.delete(id);
+    advanceQueue();
+  }
+
+  function queueVideos(videoIds: readonly string[]) {
+    const { settings } = stores.batch.getState().batch;
+    const videoLimit = getVideoLimit(
+      stores.purchase.getState().entitlement.isPro,
+    );
+    for (const id of videoIds) {
+      const video = getVideo(id);
+      if (!video || !canQueueVideo(video)) {
+        continue;
+      }
+      if (!tracker.hasVideo(id) && tracker.getVideoCount() >= videoLimit) {
+        stores.notices.getState().showNotice({ kind: "runLimited" });
+        break;
+      }
+      tracker.addVideo(applyEvent(id, { type: "queued", settings }) ?? video);
+      queuedIds.add(id);
+    }
+  }
+
+  function cancelWithoutAdvancing(id: string) {
+    if (applyEvent(id, { type: "cancelled" })) {
+      queuedIds.delete(id);
+      tracker.finishVideo(id, false);
+      services.encoder.cancel(id);
+    }
+  }
+
+  return {
+    /** Queues the readable ones of `videoIds` once `loading` resolves. The run stays active meanwhile. */
+    async addVideos(videoIds: readonly string[], loading: Promise<void>) {
+      const initialCancellationCount = cancellationCount;
+      wasCancelled = false;
+      pendingAdditionCount += 1;
+      await loading;
+      if (cancellationCount === initialCancellationCount) {
+        pendingAdditionCount -= 1;
+        queueVideos(videoIds);
+        advanceQueue();
+      }
+    },
+
+    cancelVideo(id: string) {
+      cancelWithoutAdvancing(id);
+      advanceQueue();
+    },
+
+    cancelAll() {
+      wasCancelled = true;
+      cancellationCount += 1;
+      pendingAdditionCount = 0;
+      [...queuedIds, ...activeAttempts.keys()].forEach(cancelWithoutAdvancing);
+      advanceQueue();
+    },
+
+    handleForegroundChange(isForeground: boolean) {
+      for (const conditions of activeAttempts.values()) {
+        conditions.hasBeenInBackground ||= !isForeground;
+      }
+      isPausedUntilForeground &&= !isForeground;
+      advanceQueue();
+    },
+
+    handleConcurrencyChange: advanceQueue,
+  };
+}

@@ -1,0 +1,116 @@
+import {
+  startTimeEstimate,
+  updateTimeEstimate,
+  type TimeEstimate,
+} from "../../domain/remainingTime";
+import { INITIAL_PROGRESS_STATE } from "../../store/progressStore";
+import type { EncodingProgress } from "../../types/encoding";
+import type { VideoItem, VideoProgress } from "../../types/video";
+import { clampNumber } from "../../utils/numbers";
+import type { WorkflowContext } from "../workflowContext";
+
+interface VideoWork {
+  /** The relative cost of one pass. */
+  passCost: number;
+  expectedPassCount: number;
+  /** Fractional during a pass. */
+  completedPassCount: number;
+  isDone: boolean;
+}
+
+export type RunTracker = ReturnType<typeof createRunTracker>;
+
+/** Publishes the progress and remaining time of one run and of its active videos. */
+export function createRunTracker({ stores }: WorkflowContext) {
+  const workByVideoId = new Map<string, VideoWork>();
+  const activePasses = new Map<string, VideoProgress & TimeEstimate>();
+  const totals = { expectedCost: 0, completedCost: 0, doneCount: 0 };
+  let runEstimate = startTimeEstimate(Date.now());
+  stores.progress.setState(INITIAL_PROGRESS_STATE);
+
+  function addToTotals(work: VideoWork, sign: 1 | -1) {
+    totals.expectedCost += sign * work.passCost * work.expectedPassCount;
+    totals.completedCost += sign * work.passCost * work.completedPassCount;
+    totals.doneCount += sign * Number(work.isDone);
+  }
+
+  function setWork(videoId: string, work: VideoWork) {
+    const previousWork = workByVideoId.get(videoId);
+    if (previousWork) {
+      addToTotals(previousWork, -1);
+    }
+    addToTotals(work, 1);
+    workByVideoId.set(videoId, work);
+
+    const fraction = clampNumber(
+      totals.completedCost / Math.max(1, totals.expectedCost),
+      0,
+      1,
+    );
+    runEstimate = updateTimeEstimate(runEstimate, fraction, Date.now());
+    stores.progress.setState({
+      progressByVideoId: Object.fromEntries(activePasses),
+      runProgress: {
+        totalCount: workByVideoId.size,
+        doneCount: totals.doneCount,
+        fraction,
+        etaSec: runEstimate.etaSec,
+      },
+    });
+  }
+
+  return {
+    hasVideo: (videoId: string) => workByVideoId.has(videoId),
+    getVideoCount: () => workByVideoId.size,
+
+    /** Also restarts a video that is queued again. */
+    addVideo({ id, metadata, settings }: VideoItem) {
+      activePasses.delete(id);
+      setWork(id, {
+        passCost: metadata
+          ? metadata.durationSec * metadata.width * metadata.height
+          : 0,
+        expectedPassCount: settings?.twoPass ? 2 : 1,
+        completedPassCount: 0,
+        isDone: false,
+      });
+    },
+
+    reportProgress(videoId: string, progress: EncodingProgress) {
+      const work = workByVideoId.get(videoId);
+      if (!work) {
+        return;
+      }
+      const { fraction, passNumber } = progress;
+      const previousPass = activePasses.get(videoId);
+      const estimate =
+        previousPass?.passNumber === passNumber
+          ? updateTimeEstimate(previousPass, fraction, Date.now())
+          : startTimeEstimate(Date.now());
+      activePasses.set(videoId, { ...estimate, fraction, passNumber });
+      setWork(videoId, {
+        ...work,
+        expectedPassCount: Math.max(work.expectedPassCount, passNumber),
+        completedPassCount: passNumber - 1 + fraction,
+      });
+    },
+
+    /** Work that never ran leaves the total, so a failure does not look like speed. */
+    finishVideo(videoId: string, isDone: boolean) {
+      const work = workByVideoId.get(videoId);
+      if (!work) {
+        return;
+      }
+      const passCount = isDone
+        ? Math.max(1, Math.ceil(work.completedPassCount))
+        : work.completedPassCount;
+      activePasses.delete(videoId);
+      setWork(videoId, {
+        ...work,
+        expectedPassCount: passCount,
+        completedPassCount: passCount,
+        isDone,
+      });
+    },
+  };
+}

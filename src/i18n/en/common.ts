@@ -3,6 +3,7 @@ export const common = {
   back: "Back",
   cancel: "Cancel",
   close: "Close",
+  goPro: "Go Pro",
   notNow: "Not now",
   openSettings: "Open Settings",
   pro: "Pro",

@@ -1,1 +1,3 @@
-export const configure = {};
+export const configure = {
+  title: "Configure",
+};

@@ -1,1 +1,3 @@
-export const detail = {};
+export const detail = {
+  title: "Video",
+};

@@ -1,1 +1,3 @@
-export const presets = {};
+export const presets = {
+  title: "My presets",
+};

@@ -1,1 +1,3 @@
-export const results = {};
+export const results = {
+  title: "Results",
+};

@@ -1,1 +1,3 @@
-export const stats = {};
+export const stats = {
+  title: "Stats",
+};

@@ -1,1 +1,3 @@
-export const upgrade = {};
+export const upgrade = {
+  title: "Slimreel Pro",
+};

@@ -1,0 +1,43 @@
+import { useId } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
+
+import type { Gradient } from "../theme/palettes";
+
+interface GradientFillProps {
+  gradient: Gradient;
+  direction?: "horizontal" | "diagonal";
+}
+
+/** Fills its parent, which clips it with `overflow: "hidden"`. */
+export function GradientFill({
+  gradient: [startColor, endColor],
+  direction = "diagonal",
+}: GradientFillProps) {
+  const gradientId = useId();
+
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
+      >
+        <Defs>
+          <LinearGradient
+            id={gradientId}
+            x1={0}
+            y1={0}
+            x2={1}
+            y2={direction === "diagonal" ? 1 : 0}
+          >
+            <Stop offset={0} stopColor={startColor} />
+            <Stop offset={1} stopColor={endColor} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import { createContext, use } from "react";
+
+import type { Translator } from "../i18n/translator";
+
+export const TranslatorContext = createContext<Translator | null>(null);
+
+export function useTranslator(): Translator {
+  const translator = use(TranslatorContext);
+  if (!translator) {
+    throw new Error("useTranslator requires a TranslatorProvider.");
+  }
+  return translator;
+}

@@ -1,0 +1,11 @@
+import { HeaderBar } from "../../components/HeaderBar";
+import { ScreenFrame } from "../../components/ScreenFrame";
+import { useTranslator } from "../../hooks/useTranslator";
+
+export function PresetsScreen() {
+  const { translate } = useTranslator();
+
+  return (
+    <ScreenFrame header={<HeaderBar title={translate("presets.title")} />} />
+  );
+}

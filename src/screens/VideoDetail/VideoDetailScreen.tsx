@@ -1,0 +1,11 @@
+import { HeaderBar } from "../../components/HeaderBar";
+import { ScreenFrame } from "../../components/ScreenFrame";
+import { useTranslator } from "../../hooks/useTranslator";
+
+export function VideoDetailScreen() {
+  const { translate } = useTranslator();
+
+  return (
+    <ScreenFrame header={<HeaderBar title={translate("detail.title")} />} />
+  );
+}

@@ -45,6 +45,7 @@ export function createFakeFileStore() {
   const controls = {
     capacity: { freeBytes: 41e9, totalBytes: 128e9 },
     externalFiles,
+    findFile,
     readFile,
     writeFile,
     getPath: (uri: string) => uri.slice(ROOT_URI.length),

@@ -18,8 +18,9 @@ export type TestVideo =
       assetId?: string;
     };
 
-// Captured at load, so that it also works under fake timers.
-const scheduleTask = setImmediate;
+// Captured at load, so that it also works under fake timers. Browsers lack setImmediate.
+const scheduleTask: (task: () => void) => unknown =
+  globalThis.setImmediate ?? setTimeout;
 
 /** Resolves once the fakes' promises, and the work that follows them, have settled. */
 export function flushPromises(): Promise<void> {

@@ -1,0 +1,5 @@
+import { registerRootComponent } from "expo";
+
+import { ScriptedPreview } from "./preview/scripted/ScriptedPreview";
+
+registerRootComponent(ScriptedPreview);

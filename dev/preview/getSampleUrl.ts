@@ -1,0 +1,4 @@
+/** Expo serves dev/public/ at the root. */
+export function getSampleUrl(fileName: string): string {
+  return `${location.origin}/samples/${fileName}`;
+}

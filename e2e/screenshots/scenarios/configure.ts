@@ -1,0 +1,3 @@
+import type { Scenario } from "../createScenarioContext";
+
+export const configure: Record<string, Scenario> = {};

@@ -1,0 +1,3 @@
+import type { Scenario } from "../createScenarioContext";
+
+export const presets: Record<string, Scenario> = {};

@@ -26,7 +26,7 @@ const importZones = [
   ...Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({
     target: `./src/${layer}`,
     from: "./src",
-    except: [layer, ...allowedLayers].map((name) => `./${name}`),
+    except: [...new Set([layer, ...allowedLayers])].map((name) => `./${name}`),
   })),
   { target: "./src/App.tsx", from: "./src/services" },
   { target: "./src/!(services)/**/*", from: "./modules" },
@@ -36,8 +36,9 @@ const importZones = [
 export default defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "**/ios/", "**/android/"]),
   expoConfig,
+  { files: ["**/*.mts"], languageOptions: { parser: typescriptEslint.parser } },
   {
-    files: ["**/*.{ts,tsx,mts}"],
+    files: ["**/*.{ts,tsx}"],
     rules: {
       "@typescript-eslint/consistent-type-imports": "error",
       "@typescript-eslint/no-explicit-any": "error",

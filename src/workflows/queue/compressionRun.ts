@@ -79,7 +79,7 @@ export function createCompressionRun(
       const video = applyEvent(id, { type: "requeued", attempt });
       if (video) {
         queuedIds.add(id);
-        tracker.addVideo(video);
+        tracker.addVideos([video]);
       }
       if (wasRefusedCodec) {
         codecSessionLimit = Math.max(1, activeAttempts.size - 1);
@@ -126,21 +126,24 @@ export function createCompressionRun(
 
   function queueVideos(videoIds: readonly string[]) {
     const { settings } = stores.batch.getState().batch;
-    const videoLimit = getVideoLimit(
-      stores.purchase.getState().entitlement.isPro,
-    );
-    for (const id of videoIds) {
-      const video = getVideo(id);
-      if (!video || !canQueueVideo(video)) {
-        continue;
-      }
-      if (!tracker.hasVideo(id) && tracker.getVideoCount() >= videoLimit) {
-        stores.notices.getState().showNotice({ kind: "runLimited" });
-        break;
-      }
-      tracker.addVideo(applyEvent(id, { type: "queued", settings }) ?? video);
-      queuedIds.add(id);
+    const { isPro } = stores.purchase.getState().entitlement;
+    const videos = videoIds
+      .flatMap((id) => getVideo(id) ?? [])
+      .filter(canQueueVideo);
+    // A video that this run already counts can be retried at the limit.
+    const excessVideos = videos
+      .filter(({ id }) => !tracker.hasVideo(id))
+      .slice(Math.max(0, getVideoLimit(isPro) - tracker.getVideoCount()));
+    const excessIds = new Set(excessVideos.map(({ id }) => id));
+    if (excessIds.size > 0) {
+      stores.notices.getState().showNotice({ kind: "runLimited" });
     }
+
+    const queuedVideos = videos
+      .filter(({ id }) => !excessIds.has(id))
+      .flatMap(({ id }) => applyEvent(id, { type: "queued", settings }) ?? []);
+    queuedVideos.forEach(({ id }) => queuedIds.add(id));
+    tracker.addVideos(queuedVideos);
   }
 
   function cancelWithoutAdvancing(id: string) {

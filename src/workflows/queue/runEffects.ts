@@ -30,10 +30,14 @@ export function createRunEffects(
     return {
       channelName: translate("notifications.channelProgress"),
       title: translate("notifications.progressTitle"),
-      message: translate("notifications.progressMessage", {
-        finishedCount: progress.doneCount,
-        totalCount: progress.totalCount,
-      }),
+      // The count is unknown while the run waits for loading videos.
+      message:
+        progress.totalCount === 0
+          ? ""
+          : translate("notifications.progressMessage", {
+              finishedCount: progress.doneCount,
+              totalCount: progress.totalCount,
+            }),
       fraction: progress.fraction,
     };
   }

@@ -41,7 +41,9 @@ export function createRunTracker({ stores }: WorkflowContext) {
     }
     addToTotals(work, 1);
     workByVideoId.set(videoId, work);
+  }
 
+  function publishProgress() {
     const fraction = clampNumber(
       totals.completedCost / Math.max(1, totals.expectedCost),
       0,
@@ -64,16 +66,19 @@ export function createRunTracker({ stores }: WorkflowContext) {
     getVideoCount: () => workByVideoId.size,
 
     /** Also restarts a video that is queued again. */
-    addVideo({ id, metadata, settings }: VideoItem) {
-      activePasses.delete(id);
-      setWork(id, {
-        passCost: metadata
-          ? metadata.durationSec * metadata.width * metadata.height
-          : 0,
-        expectedPassCount: settings?.twoPass ? 2 : 1,
-        completedPassCount: 0,
-        isDone: false,
-      });
+    addVideos(videos: readonly VideoItem[]) {
+      for (const { id, metadata, settings } of videos) {
+        activePasses.delete(id);
+        setWork(id, {
+          passCost: metadata
+            ? metadata.durationSec * metadata.width * metadata.height
+            : 0,
+          expectedPassCount: settings?.twoPass ? 2 : 1,
+          completedPassCount: 0,
+          isDone: false,
+        });
+      }
+      publishProgress();
     },
 
     reportProgress(videoId: string, progress: EncodingProgress) {
@@ -93,6 +98,7 @@ export function createRunTracker({ stores }: WorkflowContext) {
         expectedPassCount: Math.max(work.expectedPassCount, passNumber),
         completedPassCount: passNumber - 1 + fraction,
       });
+      publishProgress();
     },
 
     /** Work that never ran leaves the total, so a failure does not look like speed. */
@@ -111,6 +117,7 @@ export function createRunTracker({ stores }: WorkflowContext) {
         completedPassCount: passCount,
         isDone,
       });
+      publishProgress();
     },
   };
 }

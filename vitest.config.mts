@@ -41,6 +41,7 @@ export default defineConfig({
       {
         test: {
           name: "logic",
+          testTimeout: 60_000,
           include: ["{src,dev,plugins}/**/*.test.ts"],
           exclude: ["**/*.media.test.ts"],
         },

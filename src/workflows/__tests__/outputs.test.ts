@@ -1,0 +1,105 @@
+import { describe, expect, it } from "vitest";
+import {
+  createVideoNames,
+  launchTestApp,
+} from "../../../dev/testing/createTestApp";
+
+async function finishBatch(videoCount, { settings = {}, output = {} } = {}) {
+  const app = await launchTestApp({ isPro: true });
+  await app.importVideos(createVideoNames(videoCount));
+  app.applySettings(settings);
+  await app.startBatch();
+  await app.completeAllJobs(output);
+  return {
+    app,
+    video: app.getVideo("clip-1.mp4"),
+    ...app.runtime.outputs,
+    ...app.services,
+  };
+}
+
+it("adds no duplicate when two saves overlap", async () => {
+  const { video, saveVideo, saveAllVideos, photoLibrary } =
+    await finishBatch(1);
+  await Promise.all([saveVideo(video.id), saveAllVideos()]);
+  expect(photoLibrary.savedUris).toHaveLength(1);
+});
+
+it("names a full disk as the cause of a failed save", async () => {
+  const { video, saveVideo, photoLibrary } = await finishBatch(1);
+  photoLibrary.failureCode = "not_enough_storage";
+  expect(await saveVideo(video.id)).toBe("not_enough_storage");
+});
+
+describe("Save all", () => {
+  it("saves the rest and reports an output that is missing", async () => {
+    const { app, video, saveAllVideos, fileStore } = await finishBatch(3);
+    await fileStore.deletePath(video.output.path);
+    await saveAllVideos();
+    expect(app.stores.save.getState().saveAllReport).toEqual({
+      totalCount: 3,
+      savedCount: 2,
+      failures: [
+        { videoId: video.id, name: "clip-1.mp4", errorCode: "output_missing" },
+      ],
+      isFinished: true,
+    });
+  });
+
+  it("skips an unedited output that is not smaller", async () => {
+    const { saveAllVideos, photoLibrary } = await finishBatch(1, {
+      output: { sizeBytes: 120e6 },
+    });
+    await saveAllVideos();
+    expect(photoLibrary.savedUris).toEqual([]);
+  });
+
+  it("includes an edited output that is not smaller", async () => {
+    const { saveAllVideos, photoLibrary } = await finishBatch(1, {
+      settings: { rotation: 90 },
+      output: { sizeBytes: 120e6 },
+    });
+    await saveAllVideos();
+    expect(photoLibrary.savedUris).toHaveLength(1);
+  });
+
+  it("stops at a denial", async () => {
+    const { saveAllVideos, photoLibrary } = await finishBatch(2);
+    photoLibrary.failureCode = "access_denied";
+    expect(await saveAllVideos()).toEqual({ isAccessDenied: true });
+  });
+});
+
+describe("an output's file after a save", () => {
+  it.each([
+    ["stays by default", false, null, true],
+    ["is deleted when the preference is on", true, null, false],
+    ["stays when the save failed", true, "save_failed", true],
+  ])("%s", async (_title, deleteOutputAfterSave, failureCode, isKept) => {
+    const { app, video, saveVideo, fileStore, photoLibrary } =
+      await finishBatch(1);
+    app.stores.preferences
+      .getState()
+      .updatePreferences({ deleteOutputAfterSave });
+    photoLibrary.failureCode = failureCode;
+    await saveVideo(video.id);
+    expect(await fileStore.hasFile(video.output.path)).toBe(isKept);
+  });
+});
+
+describe("Share", () => {
+  it("hands over the output", async () => {
+    const { video, app, sharedUris, fileStore } = await finishBatch(1);
+    await app.runtime.outputs.shareVideo(video.id);
+    expect(sharedUris).toEqual([fileStore.getUri(video.output.path)]);
+  });
+
+  it("reports an output that is missing", async () => {
+    const { video, app, fileStore } = await finishBatch(1);
+    fileStore.clearCache();
+    await app.runtime.outputs.shareVideo(video.id);
+    expect(app.stores.notices.getState().notices).toEqual([
+      { kind: "shareFailed", errorCode: "output_missing" },
+    ]);
+  });
+});

@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { backgroundTaskModule } from "../../modules/background-task";
 import { storeBillingModule } from "../../modules/store-billing";
 import { videoTranscoderModule } from "../../modules/video-transcoder";
@@ -23,7 +24,11 @@ export function createDeviceServices(): AppServices {
 
   return {
     backgroundTask: createBackgroundTask(backgroundTaskModule),
-    billing: createStoreBilling(storeBillingModule, logError),
+    billing: createStoreBilling(
+      storeBillingModule,
+      logError,
+      Platform.OS === "ios" ? "appStore" : "googlePlay",
+    ),
     device: createDevice(logError),
     encoder: createEncoder({ transcoder, fileStore, logError }),
     fileStore,

@@ -7,6 +7,7 @@ const PRODUCT_ID = "slimreel_pro";
 export function createStoreBilling(
   nativeModule: typeof storeBillingModule,
   logError: (error: unknown) => void,
+  store: "appStore" | "googlePlay",
 ): Billing {
   async function getProduct() {
     try {
@@ -19,6 +20,7 @@ export function createStoreBilling(
 
   async function getOutcome(
     pendingRecord: Promise<PurchaseRecord>,
+    canTrustAbsence = true,
   ): Promise<PurchaseOutcome> {
     try {
       const { state, purchaseId } = await pendingRecord;
@@ -33,7 +35,9 @@ export function createStoreBilling(
         case "absent":
           // An offline store answers from a cache that can be empty, so absence
           // counts only if the store also answers a product query.
-          return { status: (await getProduct()) ? "notOwned" : "unreachable" };
+          return canTrustAbsence && (await getProduct())
+            ? { status: "notOwned" }
+            : { status: "unreachable" };
       }
     } catch (error) {
       logError(error);
@@ -42,7 +46,12 @@ export function createStoreBilling(
   }
 
   async function currentEntitlement(): Promise<Ownership> {
-    const outcome = await getOutcome(nativeModule.queryPurchase(PRODUCT_ID));
+    // StoreKit reports a refund as "revoked", and can omit a valid purchase
+    // until a restore. Google Play reports a refund only as absence.
+    const outcome = await getOutcome(
+      nativeModule.queryPurchase(PRODUCT_ID),
+      store === "googlePlay",
+    );
     return outcome.status === "cancelled" ? { status: "unreachable" } : outcome;
   }
 

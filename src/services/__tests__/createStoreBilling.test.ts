@@ -5,7 +5,10 @@ import { createNativeError } from "./createNativeError";
 
 const STORE_ERROR = createNativeError("store_unavailable");
 
-function setUpBilling(record, { isOffline = false } = {}) {
+function setUpBilling(
+  record,
+  { isOffline = false, store = "googlePlay" } = {},
+) {
   const getRecord = async () => record ?? Promise.reject(STORE_ERROR);
   const nativeModule = Object.assign(new EventEmitter(), {
     getProduct: async () =>
@@ -14,7 +17,10 @@ function setUpBilling(record, { isOffline = false } = {}) {
     queryPurchase: getRecord,
     restorePurchase: vi.fn(getRecord),
   });
-  return { nativeModule, billing: createStoreBilling(nativeModule, vi.fn()) };
+  return {
+    nativeModule,
+    billing: createStoreBilling(nativeModule, vi.fn(), store),
+  };
 }
 
 it("returns the store's price", async () => {
@@ -61,6 +67,15 @@ it.each([
     expect(await billing.currentEntitlement()).toMatchObject({ status });
   },
 );
+
+it.each([
+  ["currentEntitlement", "unreachable"],
+  ["restore", "notOwned"],
+])("reads an absent App Store record in %s as %s", async (method, status) => {
+  const { billing } = setUpBilling({ state: "absent" }, { store: "appStore" });
+
+  expect(await billing[method]()).toEqual({ status });
+});
 
 it.each(["buy", "restore", "currentEntitlement"])(
   "resolves %s as unreachable when the store fails",

@@ -5,9 +5,10 @@ import { chromium, type Browser } from "playwright-core";
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 function findChromium(): string {
+  const searchPath: string = process.env.PATH ?? "";
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? "")
+    searchPath
       .split(path.delimiter)
       .flatMap((directory) =>
         EXECUTABLE_NAMES.map((name) => path.join(directory, name)),

@@ -17,7 +17,7 @@ const ACTION_TIMEOUT_MS = 15_000;
 const WEB_ONLY_WARNING_PATTERN =
   /^(props\.pointerEvents is deprecated|"(shadow|textShadow)\*" style props are deprecated|Animated: `useNativeDriver` is not supported)/;
 
-interface PreviewOptions {
+export interface PreviewOptions {
   url: string;
   /** Omit it for the phone frame and the dev panel. */
   mode?: PreviewMode;

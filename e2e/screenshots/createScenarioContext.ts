@@ -2,6 +2,7 @@ import type { JSHandle, Page } from "playwright-core";
 
 import type { FakeServicesOptions } from "../../dev/fakes/createFakeServices";
 import type { ScriptedApp } from "../../dev/preview/scripted/createScriptedApp";
+import { toDeviceLocale } from "../../dev/preview/toDeviceLocale";
 import type { TestVideo } from "../../dev/testing/createTestApp";
 import type { Language } from "../../src/types/preferences";
 import type { RouteParams } from "../../src/types/routes";
@@ -55,18 +56,10 @@ export function createScenarioContext(page: Page, language: Language) {
     importVideos,
 
     async launch({ videos, beforeLaunch, ...options }: LaunchOptions = {}) {
-      const {
-        language: languageCode,
-        script = null,
-        region = null,
-      } = new Intl.Locale(language);
-      const locales = [
-        { languageCode, languageScriptCode: script, regionCode: region },
-      ];
       await page.waitForFunction(() => "scriptedPreview" in window);
       appHandle = await page.evaluateHandle(
         (options) => window.scriptedPreview.createApp(options),
-        { ...options, locales },
+        { ...options, locales: [toDeviceLocale(language)] },
       );
       if (beforeLaunch) {
         await run(beforeLaunch);

@@ -8,10 +8,7 @@ import {
   type FakeFileStore,
 } from "../../fakes/fakeFileStore";
 import { SAMPLE_VIDEOS } from "../../samples/sampleVideos";
-import { getSampleUrl } from "../getSampleUrl";
-
-/** Fails to load without a network error in the console. */
-const UNPLAYABLE_URL = "data:video/mp4,";
+import { getSampleUrl, UNPLAYABLE_URL } from "../mediaUrls";
 
 const isPortrait = ({ width, height }: FrameSize) => height > width;
 

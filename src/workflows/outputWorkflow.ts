@@ -109,5 +109,5 @@ export function createOutputWorkflow(context: WorkflowContext) {
     }
   }
 
-  return { saveVideo, saveAllVideos, shareVideo };
+  return { findOutputPath, saveVideo, saveAllVideos, shareVideo };
 }

@@ -9,6 +9,7 @@ export interface PurchaseState {
   purchaseStatus: PurchaseStatus;
   /** Null while it loads, and when the store is unreachable. */
   product: Product | null;
+  /** Also true before the first request, so that no failure shows before it. */
   isLoadingProduct: boolean;
 }
 
@@ -17,6 +18,6 @@ export function createPurchaseStore() {
     entitlement: { isPro: false, purchaseId: null, verifiedAt: null },
     purchaseStatus: "idle",
     product: null,
-    isLoadingProduct: false,
+    isLoadingProduct: true,
   }));
 }

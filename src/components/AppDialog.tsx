@@ -16,6 +16,8 @@ interface AppDialogProps {
   isVisible: boolean;
   title: string;
   message?: string;
+  /** Within reach of the thumb, for a menu. */
+  isAtBottom?: boolean;
   /** Called for the backdrop, Android's back button and the VoiceOver escape gesture. */
   onDismiss: () => void;
   /** Fields and buttons. They render in a portal, outside the screen's contexts. */
@@ -27,6 +29,7 @@ export function AppDialog({
   isVisible,
   title,
   message,
+  isAtBottom = false,
   onDismiss,
   children,
 }: AppDialogProps) {
@@ -41,7 +44,7 @@ export function AppDialog({
             visible={isVisible}
             onDismiss={onDismiss}
             overlayAccessibilityLabel={translate("common.close")}
-            style={styles.wrapper}
+            style={[styles.wrapper, isAtBottom && styles.bottomWrapper]}
             contentContainerStyle={[
               styles.dialog,
               {
@@ -76,6 +79,7 @@ export function AppDialog({
 const styles = StyleSheet.create({
   layer: { flex: 1, pointerEvents: "box-none" },
   wrapper: { alignItems: "center", padding: SPACING.xl },
+  bottomWrapper: { justifyContent: "flex-end", padding: SPACING.md },
   dialog: {
     width: "100%",
     maxWidth: 400,

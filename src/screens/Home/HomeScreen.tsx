@@ -1,34 +1,33 @@
-import { StyleSheet, View } from "react-native";
-
-import { AppText } from "../../components/AppText";
-import { Logo } from "../../components/Logo";
 import { ScreenFrame } from "../../components/ScreenFrame";
-import { useTranslator } from "../../hooks/useTranslator";
-import { SPACING } from "../../theme/tokens";
+import { useVideos } from "../../hooks/useStores";
+import { BatchActions } from "./BatchActions";
+import { EmptyList } from "./EmptyList";
+import { HomeDialogs } from "./HomeDialogs";
+import { HomeHeader } from "./HomeHeader";
+import { useHome } from "./useHome";
+import { VideoList } from "./VideoList";
 
 export function HomeScreen() {
-  const { translate } = useTranslator();
+  const home = useHome();
+  const isEmpty = useVideos((state) => state.videoIds.length === 0);
 
   return (
-    <ScreenFrame
-      header={
-        <View style={styles.header}>
-          <Logo size={28} />
-          <AppText role="heading" variant="title">
-            {translate("common.appName")}
-          </AppText>
-        </View>
-      }
-    />
+    <>
+      <ScreenFrame header={<HomeHeader />} isScrollable={isEmpty}>
+        {isEmpty ? (
+          <>
+            <BatchActions onAdd={home.requestAdd} />
+            <EmptyList onSelectSource={home.importFromSource} />
+          </>
+        ) : (
+          <VideoList
+            onAdd={home.requestAdd}
+            onClear={home.requestClear}
+            onRemove={home.requestRemoval}
+          />
+        )}
+      </ScreenFrame>
+      <HomeDialogs home={home} />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    minHeight: 52,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-  },
-});

@@ -1,0 +1,46 @@
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { StyleSheet, View } from "react-native";
+
+import { AppIcon } from "../../components/AppIcon";
+import { AppText } from "../../components/AppText";
+import { useSummary } from "../../hooks/useStores";
+import { useTranslator } from "../../hooks/useTranslator";
+import { SPACING } from "../../theme/tokens";
+
+export function OriginalsNote() {
+  const { translate } = useTranslator();
+  const savedCount = useSummary(({ summary }) =>
+    summary.savedBytes > 0 ? summary.savedToPhotosCount : 0,
+  );
+
+  return (
+    <View style={styles.note}>
+      <View style={styles.line}>
+        <AppIcon icon={ShieldCheck} color="success" size={16} />
+        <AppText variant="caption" color="textSecondary">
+          {translate("results.originalsUntouched")}
+        </AppText>
+      </View>
+      {savedCount > 0 && (
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {translate("results.deleteOriginals", { count: savedCount })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.lg,
+  },
+  line: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.sm,
+  },
+});

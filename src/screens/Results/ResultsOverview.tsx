@@ -1,0 +1,39 @@
+import { StyleSheet, View } from "react-native";
+
+import { ToneBanner } from "../../components/ToneBanner";
+import { useSave, useSummary } from "../../hooks/useStores";
+import { useTranslator } from "../../hooks/useTranslator";
+import { SPACING } from "../../theme/tokens";
+import { OutcomeCounts } from "./OutcomeCounts";
+import { SaveReportBanner } from "./SaveReportBanner";
+import { SavingsFigure } from "./SavingsFigure";
+
+export function ResultsOverview() {
+  const { translate } = useTranslator();
+  const report = useSave((state) => state.saveAllReport);
+  const skippedCount = useSummary(
+    ({ summary }) =>
+      summary.doneCount - summary.savedToPhotosCount - summary.savableCount,
+  );
+
+  return (
+    <View style={styles.overview}>
+      <SavingsFigure />
+      <OutcomeCounts />
+      {report?.isFinished && <SaveReportBanner report={report} />}
+      {skippedCount > 0 && (
+        <ToneBanner
+          tone="neutral"
+          title={translate("results.skipped.title", { count: skippedCount })}
+          message={translate("results.skipped.message", {
+            count: skippedCount,
+          })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: SPACING.md, paddingBottom: SPACING.md },
+});

@@ -1,6 +1,7 @@
 export type RouteParams = {
   Home: undefined;
-  Configure: undefined;
+  /** `presetId` names a custom preset to select in the draft. */
+  Configure: { presetId: string } | undefined;
   Presets: undefined;
   VideoDetail: { videoId: string };
   Results: undefined;

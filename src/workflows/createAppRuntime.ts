@@ -14,6 +14,7 @@ import {
 import { createListWorkflow } from "./listWorkflow";
 import { createNotificationWorkflow } from "./notificationWorkflow";
 import { createOutputWorkflow } from "./outputWorkflow";
+import { createPresetWorkflow } from "./presetWorkflow";
 import { createPurchaseWorkflow } from "./purchaseWorkflow";
 import { createCompressionQueue } from "./queue/compressionQueue";
 import { createRunEffects } from "./queue/runEffects";
@@ -65,6 +66,7 @@ export function createAppRuntime(services: AppServices) {
     notifications,
     list: createListWorkflow(context, queue),
     outputs: createOutputWorkflow(context),
+    presets: createPresetWorkflow(context),
 
     /** Restores the stored state. It runs once, however often the interface mounts. */
     launch(): Promise<void> {

@@ -1,10 +1,10 @@
 // Writes dev/public/samples/. It needs an ffmpeg built with librsvg, such as Debian's.
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { runFfmpeg, toFileArgument } from "../ffmpeg/runFfmpeg";
 import { getSamplePath } from "./getSamplePath";
-import { SAMPLES, type SampleVideo } from "./sampleVideos";
+import { SAMPLES, TRUNCATED_FILE_NAME, type SampleVideo } from "./sampleVideos";
 import type { SceneLayer } from "./sceneLayers";
 import { renderSceneSvg, SCENES } from "./scenes";
 import { writeRotationMatrix } from "./writeRotationMatrix";
@@ -23,7 +23,7 @@ const RECIPES: SampleRecipe[] = [
   {
     sample: SAMPLES.beach,
     scene: SCENES.beach,
-    bitrateKbps: 2300,
+    bitrateKbps: 1700,
     isStoredRotated: true,
   },
   { sample: SAMPLES.night, scene: SCENES.night, bitrateKbps: 1400 },
@@ -107,6 +107,11 @@ async function generateSamples() {
       await rm(frameDirectory, { recursive: true });
     }
   }
+  const bytes = await readFile(getSamplePath(SAMPLES.hlg.fileName));
+  await writeFile(
+    getSamplePath(TRUNCATED_FILE_NAME),
+    bytes.subarray(0, Math.floor(bytes.length * 0.7)),
+  );
 }
 
 void generateSamples();

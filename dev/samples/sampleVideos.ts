@@ -86,7 +86,8 @@ export const SAMPLES = {
   }),
 };
 
-export type SampleId = keyof typeof SAMPLES;
+/** A fast-start MP4 whose index is intact and whose media data is cut short. */
+export const TRUNCATED_FILE_NAME = "truncated.mp4";
 
 /** The H.264 clips that a browser can decode. The other two exist for the transcoder contract. */
 export const SAMPLE_VIDEOS = [

@@ -1,7 +1,7 @@
 import type { EncodingPlan, VideoMetadata } from "../types/media";
 
 /** Hardware encoders align each edge to as many as 16 pixels. */
-const EDGE_TOLERANCE_PIXELS = 16;
+export const EDGE_TOLERANCE_PIXELS = 16;
 /** Covers AAC priming, edit lists and a trim that falls between frames. */
 const MIN_DURATION_TOLERANCE_SEC = 0.3;
 const DURATION_TOLERANCE_RATIO = 0.02;

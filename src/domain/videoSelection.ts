@@ -1,6 +1,8 @@
 // Which videos each batch action applies to.
-import type { CompressionSettings } from "../types/settings";
+import type { EffectiveSettings } from "../types/settings";
 import type { VideoItem } from "../types/video";
+import { getOutputFrameSize } from "./frameSize";
+import { EDGE_TOLERANCE_PIXELS } from "./outputValidation";
 import { getSavedBytes } from "./savings";
 import { areSettingsEqual, hasEdits } from "./settingsComparison";
 import { canQueueVideo } from "./videoTransitions";
@@ -18,15 +20,31 @@ export function isPending(video: VideoItem): boolean {
   );
 }
 
-/** "Compress again": done, but with other settings or without its output. */
+/** The same settings give a larger frame once Pro raises the tier's limit. */
+function isBelowPlannedFrameSize(
+  { metadata, output }: VideoItem,
+  settings: EffectiveSettings,
+): boolean {
+  const canDownscale =
+    settings.allowDownscale && settings.targetSizeMB !== null;
+  if (metadata === null || output === null || canDownscale) {
+    return false;
+  }
+  const { width } = getOutputFrameSize(metadata, settings, Infinity);
+  return width - output.metadata.width >= EDGE_TOLERANCE_PIXELS;
+}
+
+/** "Compress again": done, but with other settings, under a lower tier, or without its output. */
 export function isOutdated(
   video: VideoItem,
-  settings: CompressionSettings,
+  settings: EffectiveSettings,
 ): boolean {
   return (
     video.state === "done" &&
     video.output !== null &&
-    (isOutputLost(video) || !areSettingsEqual(video.output.settings, settings))
+    (isOutputLost(video) ||
+      !areSettingsEqual(video.output.settings, settings) ||
+      isBelowPlannedFrameSize(video, settings))
   );
 }
 

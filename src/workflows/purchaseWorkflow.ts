@@ -65,6 +65,7 @@ export function createPurchaseWorkflow({ services, stores }: WorkflowContext) {
       return;
     }
     const requestNumber = ++latestRequestNumber;
+    const wasPro = getState().entitlement.isPro;
     setState({ purchaseStatus: "processing" });
     const timeout = setTimeout(() => {
       if (getState().purchaseStatus === "processing") {
@@ -73,14 +74,12 @@ export function createPurchaseWorkflow({ services, stores }: WorkflowContext) {
     }, STORE_TIMEOUT_MS);
     const outcome = await request();
     clearTimeout(timeout);
+    const hasGainedPro = !wasPro && getState().entitlement.isPro;
 
     if (outcome.status === "owned") {
       applyEntitlement(outcome);
       setState({ purchaseStatus: "success" });
-    } else if (
-      requestNumber === latestRequestNumber &&
-      getState().purchaseStatus !== "success"
-    ) {
+    } else if (requestNumber === latestRequestNumber && !hasGainedPro) {
       applyEntitlement(outcome);
       setState({ purchaseStatus: STATUS_BY_OUTCOME[outcome.status] });
     }
@@ -92,10 +91,10 @@ export function createPurchaseWorkflow({ services, stores }: WorkflowContext) {
     applyOwnership,
 
     async refreshEntitlement() {
-      const { entitlement } = getState();
+      const wasPro = getState().entitlement.isPro;
       const ownership = await billing.currentEntitlement();
       // Closing the store's sheet starts a refresh, whose answer can predate the purchase.
-      if (getState().entitlement === entitlement) {
+      if (getState().entitlement.isPro === wasPro) {
         applyOwnership(ownership);
       }
     },

@@ -51,3 +51,49 @@ it("ignores a refresh whose answer predates a purchase", async () => {
   await flushPromises();
   expect(isPro(app)).toBe(true);
 });
+
+it("applies a refresh that overlaps an earlier one", async () => {
+  const app = await launchTestApp();
+  const { billing } = app.services;
+  const { refreshEntitlement } = app.runtime.purchases;
+  const earlierRefresh = refreshEntitlement();
+  vi.spyOn(billing, "currentEntitlement").mockImplementation(async () => {
+    await earlierRefresh;
+    return { status: "owned", purchaseId: "promo-code" };
+  });
+  await refreshEntitlement();
+  expect(isPro(app)).toBe(true);
+});
+
+it("ignores a restore whose answer predates a purchase", async () => {
+  const app = await launchTestApp();
+  let answerRestore;
+  vi.spyOn(app.services.billing, "restore").mockReturnValue(
+    new Promise((resolve) => (answerRestore = resolve)),
+  );
+  const restoring = app.runtime.purchases.restorePro();
+  app.services.billing.grant();
+  app.runtime.purchases.dismissPurchaseStatus();
+  answerRestore({ status: "notOwned" });
+  await restoring;
+  expect(isPro(app)).toBe(true);
+});
+
+it("compresses a 4K video again at full size once Pro is bought", async () => {
+  const app = await launchTestApp();
+  await app.importVideos([
+    { name: "4k.mp4", metadata: { width: 3840, height: 2160 } },
+    { name: "hd.mp4", metadata: { width: 1920, height: 1080 } },
+  ]);
+  app.applySettings({ resolutionMode: "original" });
+  await app.startBatch();
+  await app.completeAllJobs();
+
+  app.services.billing.grant();
+  await app.startBatch();
+  await app.completeAllJobs();
+
+  expect(app.getVideo("4k.mp4").output.metadata.width).toBe(3840);
+  expect(app.getVideo("hd.mp4").attempts).toBe(1);
+  expect(app.stores.summary.getState().summary.outdatedCount).toBe(0);
+});

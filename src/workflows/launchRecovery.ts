@@ -1,4 +1,7 @@
 import { getVideoIdFromPath } from "../domain/videoPaths";
+import type { VideoItem } from "../types/video";
+import { getParentPath } from "../utils/paths";
+import { showImportFailure } from "./import/showImportFailure";
 import type { VideoImporter } from "./import/videoImporter";
 import type { VideoLoader } from "./import/videoLoader";
 import { deleteFiles, type WorkflowContext } from "./workflowContext";
@@ -16,6 +19,19 @@ export function recoverInterruptedRun({ stores }: WorkflowContext): void {
   }
 }
 
+/**
+ * An output is matched by its directory, since iOS lists a name such as "é" in
+ * decomposed Unicode form, which differs from the stored one.
+ */
+function isReferencedPath(video: VideoItem, path: string): boolean {
+  const outputPath = video.output?.path;
+  return (
+    path === video.sourcePath ||
+    path === video.thumbnailPath ||
+    (outputPath ? getParentPath(outputPath) === getParentPath(path) : false)
+  );
+}
+
 /** Deletes files that no video refers to, and catches up with files that the system cleared. */
 export async function reconcileFiles(
   context: WorkflowContext,
@@ -23,23 +39,20 @@ export async function reconcileFiles(
 ): Promise<void> {
   const { getVideo, getVideos, applyEvent } = context.stores.videos.getState();
   const existingPaths = new Set(await context.services.fileStore.listFiles());
+  const existingDirectories = new Set([...existingPaths].map(getParentPath));
 
   for (const path of existingPaths) {
     const videoId = getVideoIdFromPath(path);
     const video = getVideo(videoId);
     if (!video) {
       await deleteFiles(context, videoId);
-    } else if (
-      ![video.sourcePath, video.thumbnailPath, video.output?.path].includes(
-        path,
-      )
-    ) {
+    } else if (!isReferencedPath(video, path)) {
       await deleteFiles(context, path);
     }
   }
 
   for (const { id, output, sourcePath, thumbnailPath } of getVideos()) {
-    if (output?.path && !existingPaths.has(output.path)) {
+    if (output?.path && !existingDirectories.has(getParentPath(output.path))) {
       applyEvent(id, { type: "outputRemoved", path: output.path });
     }
     if (
@@ -64,14 +77,19 @@ export function reloadLoadingVideos(
 
 /** Imports a selection that outlived its activity, then deletes the pickers' leftovers. */
 export async function recoverPickerFiles(
-  { services, stores }: WorkflowContext,
+  context: WorkflowContext,
   importer: VideoImporter,
   loader: VideoLoader,
 ): Promise<void> {
+  const { services, stores } = context;
   // The flag keeps a picker closed until its directory has been cleared.
   stores.batch.setState({ isImporting: true });
   try {
-    const picks = await services.picker.getPendingVideos();
+    const picks = await services.picker.getPendingVideos().catch((error) => {
+      services.logError(error);
+      showImportFailure(context, error);
+      return [];
+    });
     if (picks.length > 0) {
       await importer.importVideos(picks);
       await loader.waitForVideos(stores.videos.getState().videoIds);

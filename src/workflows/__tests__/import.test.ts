@@ -70,6 +70,31 @@ it("keeps a video ready when its thumbnail fails", async () => {
   });
 });
 
+it("creates one thumbnail at a time", async ({ onTestFinished }) => {
+  vi.useFakeTimers();
+  onTestFinished(() => vi.useRealTimers());
+  const app = await launchTestApp();
+  vi.spyOn(app.services, "createThumbnail").mockReturnValue(
+    new Promise(() => {}),
+  );
+  await app.importVideos(["a.mp4", "b.mp4"]);
+  expect(app.services.createThumbnail).toHaveBeenCalledOnce();
+});
+
+it("creates later thumbnails after one that never answers", async ({
+  onTestFinished,
+}) => {
+  vi.useFakeTimers();
+  onTestFinished(() => vi.useRealTimers());
+  const app = await launchTestApp();
+  vi.spyOn(app.services, "createThumbnail").mockReturnValueOnce(
+    new Promise(() => {}),
+  );
+  await app.importVideos(["a.mp4", "b.mp4"]);
+  await vi.advanceTimersByTimeAsync(60_000);
+  expect(app.getVideo("b.mp4").thumbnailPath).not.toBeNull();
+});
+
 it("names a full disk as the cause of a failed copy", async () => {
   const app = await launchTestApp();
   vi.spyOn(app.services.fileStore, "importFile").mockRejectedValue(
@@ -120,6 +145,19 @@ describe("duplicates", () => {
       await app.services.fileStore.hasFile(app.getVideo("a.mp4").sourcePath),
     ).toBe(true);
     expect(getNotices(app)).toEqual([{ kind: "sourcesRestored", count: 1 }]);
+  });
+
+  it("report a failure to replace the app's copy", async () => {
+    const app = await launchTestApp();
+    await app.importVideos(["a.mp4"]);
+    app.services.fileStore.clearCache();
+    vi.spyOn(app.services.fileStore, "importFile").mockRejectedValue(
+      new CodedError("not_enough_storage", "ENOSPC"),
+    );
+    await app.importVideos(["a.mp4"]);
+    expect(getNotices(app)).toEqual([
+      { kind: "importFailed", errorCode: "not_enough_storage" },
+    ]);
   });
 });
 

@@ -1,10 +1,11 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import {
   createTestApp,
   createVideoNames,
   flushPromises,
   launchTestApp,
 } from "../../../dev/testing/createTestApp";
+import { CodedError } from "../../types/errors";
 
 const relaunchApp = (app) => launchTestApp(app.getRelaunchOptions());
 const getNames = (app) =>
@@ -60,6 +61,49 @@ it("restores presets as last renamed and deleted", async () => {
   expect(
     (await relaunchApp(app)).stores.presets.getState().presets,
   ).toMatchObject([{ name: "Renamed" }]);
+});
+
+it("keeps an output whose name the file system lists in decomposed form", async () => {
+  const app = await launchTestApp();
+  await app.importVideos(["Vacan\u021b\u0103.mp4"]);
+  await app.startBatch();
+  await app.completeAllJobs();
+  const { name, output } = app.getVideo("Vacan\u021b\u0103.mp4");
+  await app.services.fileStore.moveFile(
+    output.path,
+    output.path.normalize("NFD"),
+  );
+
+  const nextApp = await relaunchApp(app);
+
+  expect(nextApp.getVideo(name).output).toEqual(output);
+  expect(
+    await app.services.fileStore.hasFile(output.path.normalize("NFD")),
+  ).toBe(true);
+});
+
+describe("a pending selection that failed", () => {
+  async function launchWithFailedSelection() {
+    const app = createTestApp();
+    app.createPick("abandoned.mp4");
+    vi.spyOn(app.services.picker, "getPendingVideos").mockRejectedValue(
+      new CodedError("not_enough_storage", "ENOSPC"),
+    );
+    await app.launch();
+    return app;
+  }
+
+  it("is reported to the user", async () => {
+    const app = await launchWithFailedSelection();
+    expect(app.stores.notices.getState().notices).toEqual([
+      { kind: "importFailed", errorCode: "not_enough_storage" },
+    ]);
+  });
+
+  it("does not keep the pickers' leftover copies", async () => {
+    const app = await launchWithFailedSelection();
+    expect(app.services.fileStore.getTemporaryUris()).toEqual([]);
+  });
 });
 
 it("does not repeat recovery when the interface mounts again", async () => {

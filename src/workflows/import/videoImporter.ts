@@ -1,24 +1,25 @@
 import pLimit from "p-limit";
 import { getVideoLimit } from "../../domain/tierLimits";
 import { getSourcePath } from "../../domain/videoPaths";
-import { getErrorCode, hasErrorCode } from "../../types/errors";
+import type { Notice } from "../../store/noticeStore";
+import { hasErrorCode } from "../../types/errors";
 import type { PickedVideo } from "../../types/files";
 import type { SourceKind, VideoItem } from "../../types/video";
 import type { WorkflowContext } from "../workflowContext";
 import { createFingerprint } from "./fingerprint";
+import { showImportFailure } from "./showImportFailure";
 import type { VideoLoader } from "./videoLoader";
 
 /** Rows appear a chunk at a time: soon, but without one list update per video. */
 const CHUNK_SIZE = 20;
 
-/** Why a picked video added no row. */
-const SKIP_REASONS = [
-  "duplicatesSkipped",
-  "sourcesRestored",
-  "batchLimitReached",
-] as const;
-
-type SkipReason = (typeof SKIP_REASONS)[number];
+/** The picked videos that added no row. */
+interface SkippedPicks {
+  duplicateCount: number;
+  overLimitCount: number;
+  /** Duplicates whose missing source is being replaced. */
+  reloadingVideos: VideoItem[];
+}
 
 export type VideoImporter = ReturnType<typeof createVideoImporter>;
 
@@ -67,21 +68,22 @@ export function createVideoImporter(
   async function handleDuplicate(
     pick: PickedVideo,
     video: VideoItem,
-  ): Promise<SkipReason> {
+    skipped: SkippedPicks,
+  ) {
     if (
       loader.isLoading(video.id) ||
       (await fileStore.hasFile(video.sourcePath))
     ) {
+      skipped.duplicateCount += 1;
       await discardPick(pick);
-      return "duplicatesSkipped";
+    } else {
+      skipped.reloadingVideos.push(video);
+      applyEvent(video.id, { type: "reloadRequested" });
+      loader.loadVideo(video, pick.uri);
     }
-    applyEvent(video.id, { type: "reloadRequested" });
-    loader.loadVideo(video, pick.uri);
-    return "sourcesRestored";
   }
 
-  async function importChunk(picks: PickedVideo[]): Promise<SkipReason[]> {
-    const skipReasons: SkipReason[] = [];
+  async function importChunk(picks: PickedVideo[], skipped: SkippedPicks) {
     const additions = new Map<string, { video: VideoItem; uri: string }>();
     const { videoIds } = stores.videos.getState();
     const { isPro } = stores.purchase.getState().entitlement;
@@ -93,12 +95,12 @@ export function createVideoImporter(
       const fingerprint = await createFingerprint(services, pick);
       const existingVideo = findByFingerprint(fingerprint);
       if (existingVideo) {
-        skipReasons.push(await handleDuplicate(pick, existingVideo));
+        await handleDuplicate(pick, existingVideo, skipped);
       } else if (additions.has(fingerprint)) {
-        skipReasons.push("duplicatesSkipped");
+        skipped.duplicateCount += 1;
         await discardPick(pick);
       } else if (additions.size >= freeSlotCount) {
-        skipReasons.push("batchLimitReached");
+        skipped.overLimitCount += 1;
         await discardPick(pick);
       } else {
         const sortIndex = firstSortIndex + additions.size;
@@ -111,23 +113,40 @@ export function createVideoImporter(
     for (const { video, uri } of additions.values()) {
       loader.loadVideo(video, uri);
     }
-    return skipReasons;
+  }
+
+  function showCount(
+    kind: Extract<Notice, { count: number }>["kind"],
+    count: number,
+  ) {
+    if (count > 0) {
+      showNotice({ kind, count });
+    }
+  }
+
+  /** Counts only the copies that succeeded; the loader reports the others. */
+  async function reportRestoredSources(videos: readonly VideoItem[]) {
+    await loader.waitForVideos(videos.map(({ id }) => id));
+    const hasSources = await Promise.all(
+      videos.map(({ sourcePath }) => fileStore.hasFile(sourcePath)),
+    );
+    showCount("sourcesRestored", hasSources.filter(Boolean).length);
   }
 
   /** Resolves when the rows are in the list; their metadata loads afterwards. */
   function importVideos(picks: readonly PickedVideo[]): Promise<void> {
     return runExclusively(async () => {
-      const skipReasons: SkipReason[] = [];
+      const skipped: SkippedPicks = {
+        duplicateCount: 0,
+        overLimitCount: 0,
+        reloadingVideos: [],
+      };
       for (let index = 0; index < picks.length; index += CHUNK_SIZE) {
-        const chunk = picks.slice(index, index + CHUNK_SIZE);
-        skipReasons.push(...(await importChunk(chunk)));
+        await importChunk(picks.slice(index, index + CHUNK_SIZE), skipped);
       }
-      for (const kind of SKIP_REASONS) {
-        const count = skipReasons.filter((reason) => reason === kind).length;
-        if (count > 0) {
-          showNotice({ kind, count });
-        }
-      }
+      showCount("duplicatesSkipped", skipped.duplicateCount);
+      showCount("batchLimitReached", skipped.overLimitCount);
+      reportRestoredSources(skipped.reloadingVideos).catch(logError);
     });
   }
 
@@ -146,12 +165,7 @@ export function createVideoImporter(
         return { isAccessDenied: true };
       }
       logError(error);
-      const errorCode = getErrorCode(
-        error,
-        ["not_enough_storage", "download_failed"],
-        "picker_failed",
-      );
-      showNotice({ kind: "importFailed", errorCode });
+      showImportFailure(context, error);
     } finally {
       stores.batch.setState({ isImporting: false });
     }

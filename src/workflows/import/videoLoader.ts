@@ -4,12 +4,38 @@ import { CodedError, getErrorCode } from "../../types/errors";
 import type { VideoItem } from "../../types/video";
 import { runWithWatchdog } from "../../utils/watchdog";
 import { deleteFilesIfRemoved, type WorkflowContext } from "../workflowContext";
+import { showImportFailure } from "./showImportFailure";
 
 const COPY_CONCURRENCY = 2;
 const PROBE_CONCURRENCY = 4;
-const PROBE_TIMEOUT_SEC = 60;
+const DECODER_TIMEOUT_SEC = 60;
 /** Later than the first frame, which is often black. */
 const THUMBNAIL_TIME_SEC = 1;
+
+interface ActiveLoad {
+  promise: Promise<void>;
+  resolve(): void;
+}
+
+function createActiveLoad(): ActiveLoad {
+  let resolve = () => {};
+  const promise = new Promise<void>((resolvePromise) => {
+    resolve = resolvePromise;
+  });
+  return { promise, resolve };
+}
+
+/** A damaged file can block a native decoder forever. */
+function runWithTimeout<Result>(
+  operation: string,
+  task: () => Promise<Result>,
+) {
+  return runWithWatchdog(
+    task,
+    DECODER_TIMEOUT_SEC,
+    () => new Error(`${operation} exceeded ${DECODER_TIMEOUT_SEC} s`),
+  );
+}
 
 export type VideoLoader = ReturnType<typeof createVideoLoader>;
 
@@ -20,8 +46,21 @@ export function createVideoLoader(context: WorkflowContext) {
   const { getVideo, applyEvent } = stores.videos.getState();
   const limitCopies = pLimit(COPY_CONCURRENCY);
   const limitProbes = pLimit(PROBE_CONCURRENCY);
+  // A decoded 4K frame takes 33 MB, and Android runs every call in parallel.
   const limitThumbnails = pLimit(1);
-  const activeLoads = new Map<string, Promise<void>>();
+  const activeLoads = new Map<string, ActiveLoad>();
+
+  function endLoad(videoId: string) {
+    activeLoads.get(videoId)?.resolve();
+    activeLoads.delete(videoId);
+  }
+
+  // A copy or a probe cannot be aborted, but nothing waits for a removed video's.
+  stores.videos.subscribe(({ changes }) => {
+    changes
+      .filter(({ next }) => next === null)
+      .forEach(({ id }) => endLoad(id));
+  });
 
   async function copySource(video: VideoItem, externalUri: string) {
     try {
@@ -41,10 +80,8 @@ export function createVideoLoader(context: WorkflowContext) {
     if (!(await fileStore.hasFile(sourcePath))) {
       throw new CodedError("source_missing", `${sourcePath} is missing`);
     }
-    const metadata = await runWithWatchdog(
-      () => services.mediaProbe.probeVideo(fileStore.getUri(sourcePath)),
-      PROBE_TIMEOUT_SEC,
-      () => new Error(`Probing ${sourcePath} exceeded ${PROBE_TIMEOUT_SEC} s`),
+    const metadata = await runWithTimeout(`Probing ${sourcePath}`, () =>
+      services.mediaProbe.probeVideo(fileStore.getUri(sourcePath)),
     );
     applyEvent(id, { type: "loaded", metadata });
   }
@@ -54,9 +91,10 @@ export function createVideoLoader(context: WorkflowContext) {
     if (!video?.metadata) {
       return;
     }
-    const uri = await services.createThumbnail(
-      fileStore.getUri(video.sourcePath),
-      Math.min(THUMBNAIL_TIME_SEC, video.metadata.videoDurationSec / 2),
+    const { sourcePath, metadata } = video;
+    const timeSec = Math.min(THUMBNAIL_TIME_SEC, metadata.videoDurationSec / 2);
+    const uri = await runWithTimeout(`Decoding a frame of ${sourcePath}`, () =>
+      services.createThumbnail(fileStore.getUri(sourcePath), timeSec),
     );
     if (uri === null) {
       return;
@@ -73,6 +111,19 @@ export function createVideoLoader(context: WorkflowContext) {
     limitThumbnails(createThumbnail, videoId).catch(logError);
   }
 
+  function reportLoadFailure(videoId: string, error: unknown) {
+    const errorCode = getErrorCode(
+      error,
+      ["not_enough_storage", "source_missing", "unsupported_format"],
+      "unreadable_file",
+    );
+    const failedVideo = applyEvent(videoId, { type: "loadFailed", errorCode });
+    // A video whose source is being replaced keeps its state, so its row shows no failure.
+    if (failedVideo === null && getVideo(videoId)) {
+      showImportFailure(context, error);
+    }
+  }
+
   async function runLoad(video: VideoItem, externalUri: string | null) {
     try {
       if (externalUri !== null) {
@@ -82,26 +133,27 @@ export function createVideoLoader(context: WorkflowContext) {
       requestThumbnail(video.id);
     } catch (error) {
       logError(error);
-      const errorCode = getErrorCode(
-        error,
-        ["not_enough_storage", "source_missing", "unsupported_format"],
-        "unreadable_file",
-      );
-      applyEvent(video.id, { type: "loadFailed", errorCode });
+      reportLoadFailure(video.id, error);
     } finally {
-      activeLoads.delete(video.id);
+      endLoad(video.id);
     }
   }
 
   return {
     /** `externalUri` is the picked file, or null when the app already has its copy. */
     loadVideo(video: VideoItem, externalUri: string | null): void {
-      activeLoads.set(video.id, runLoad(video, externalUri));
+      activeLoads.set(
+        video.id,
+        activeLoads.get(video.id) ?? createActiveLoad(),
+      );
+      void runLoad(video, externalUri);
     },
     requestThumbnail,
     isLoading: (videoId: string) => activeLoads.has(videoId),
     async waitForVideos(videoIds: readonly string[]): Promise<void> {
-      await Promise.all(videoIds.flatMap((id) => activeLoads.get(id) ?? []));
+      await Promise.all(
+        videoIds.flatMap((id) => activeLoads.get(id)?.promise ?? []),
+      );
     },
   };
 }

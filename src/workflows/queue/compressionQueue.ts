@@ -71,6 +71,11 @@ export function createCompressionQueue(
         loader.loadVideo(video, null);
       }
     }
+    if (activeRun || videos.some(canQueueVideo)) {
+      // The run waits for the probes, so that it shows and "Cancel all" applies.
+      await compressVideos(videos);
+      return;
+    }
     const videoIds = videos.map(({ id }) => id);
     await loader.waitForVideos(videoIds);
     await compressVideos(

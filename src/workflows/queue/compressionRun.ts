@@ -27,13 +27,13 @@ export function createCompressionRun(
   const { services, stores } = context;
   const { getVideo, applyEvent } = stores.videos.getState();
   const tracker = createRunTracker(context);
+  /** Requested videos that are queued once loading ends. */
+  const awaitedIds = new Set<string>();
   const queuedIds = new Set<string>();
   /** An attempt holds its slot until the encoder settles, also after a cancel. */
   const activeAttempts = new Map<string, AttemptConditions>();
   let codecSessionLimit = Infinity;
-  let pendingAdditionCount = 0;
   let isPausedUntilForeground = false;
-  let cancellationCount = 0;
   let wasCancelled = false;
 
   function hasFreeSlot() {
@@ -60,7 +60,7 @@ export function createCompressionRun(
         }
       }
     }
-    if (queuedIds.size + activeAttempts.size + pendingAdditionCount === 0) {
+    if (awaitedIds.size + queuedIds.size + activeAttempts.size === 0) {
       onEnd(wasCancelled);
     }
   }
@@ -157,13 +157,13 @@ export function createCompressionRun(
   return {
     /** Queues the readable ones of `videoIds` once `loading` resolves. The run stays active meanwhile. */
     async addVideos(videoIds: readonly string[], loading: Promise<void>) {
-      const initialCancellationCount = cancellationCount;
       wasCancelled = false;
-      pendingAdditionCount += 1;
+      videoIds.forEach((id) => awaitedIds.add(id));
       await loading;
-      if (cancellationCount === initialCancellationCount) {
-        pendingAdditionCount -= 1;
-        queueVideos(videoIds);
+      // Excludes videos that were cancelled meanwhile, or queued by a retry.
+      const remainingIds = videoIds.filter((id) => awaitedIds.delete(id));
+      if (remainingIds.length > 0) {
+        queueVideos(remainingIds);
         advanceQueue();
       }
     },
@@ -175,8 +175,7 @@ export function createCompressionRun(
 
     cancelAll() {
       wasCancelled = true;
-      cancellationCount += 1;
-      pendingAdditionCount = 0;
+      awaitedIds.clear();
       [...queuedIds, ...activeAttempts.keys()].forEach(cancelWithoutAdvancing);
       advanceQueue();
     },

@@ -71,6 +71,10 @@ export function createOutputWorkflow(context: WorkflowContext) {
     isSavingAll = true;
     try {
       for (const { id, name } of videos) {
+        if (!getVideo(id)) {
+          report = { ...report, totalCount: report.totalCount - 1 };
+          continue;
+        }
         stores.save.setState({ saveAllReport: report });
         const errorCode = await saveVideo(id);
         if (errorCode === "access_denied") {
@@ -87,10 +91,13 @@ export function createOutputWorkflow(context: WorkflowContext) {
     } finally {
       isSavingAll = false;
     }
-    stores.save.setState({ saveAllReport: { ...report, isFinished: true } });
-    services.device.playHaptic(
-      report.failures.length > 0 ? "error" : "success",
-    );
+    // The report of a batch that was cleared meanwhile must not show in the next.
+    if (videos.some(({ id }) => getVideo(id))) {
+      stores.save.setState({ saveAllReport: { ...report, isFinished: true } });
+      services.device.playHaptic(
+        report.failures.length > 0 ? "error" : "success",
+      );
+    }
     return { isAccessDenied: false };
   }
 

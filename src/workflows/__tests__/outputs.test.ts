@@ -63,6 +63,25 @@ describe("Save all", () => {
     expect(photoLibrary.savedUris).toHaveLength(1);
   });
 
+  it("leaves a video that is removed meanwhile out of the report", async () => {
+    const { app, saveAllVideos } = await finishBatch(3);
+    const saving = saveAllVideos();
+    await app.runtime.list.removeVideo(app.getVideo("clip-3.mp4").id);
+    await saving;
+    expect(app.stores.save.getState().saveAllReport).toEqual({
+      totalCount: 2,
+      savedCount: 2,
+      failures: [],
+      isFinished: true,
+    });
+  });
+
+  it("leaves no report for a batch that is cleared meanwhile", async () => {
+    const { app, saveAllVideos } = await finishBatch(3);
+    await Promise.all([saveAllVideos(), app.runtime.list.clearBatch()]);
+    expect(app.stores.save.getState().saveAllReport).toBeNull();
+  });
+
   it("stops at a denial", async () => {
     const { saveAllVideos, photoLibrary } = await finishBatch(2);
     photoLibrary.failureCode = "access_denied";

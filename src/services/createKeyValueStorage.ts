@@ -35,7 +35,7 @@ async function writeEntries(entries: [string, string | null][]): Promise<void> {
     if (value === null) removedKeys.push(key);
     else pairs.push([key, value]);
   }
-  // Both calls fail on an empty list.
-  if (pairs.length > 0) await AsyncStorage.multiSet(pairs);
+  // Both calls fail on an empty list. Removal is first, since it frees a full database.
   if (removedKeys.length > 0) await AsyncStorage.multiRemove(removedKeys);
+  if (pairs.length > 0) await AsyncStorage.multiSet(pairs);
 }

@@ -72,3 +72,12 @@ it("accepts a write after one has failed", async () => {
 
   expect(await readAll()).toEqual({ a: "2" });
 });
+
+it("removes keys although the database is too full for new values", async () => {
+  await write({ a: "1" });
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error("SQLITE_FULL"));
+
+  await expect(write({ a: null, b: "2" })).rejects.toThrow("SQLITE_FULL");
+
+  expect(await readAll()).toEqual({});
+});

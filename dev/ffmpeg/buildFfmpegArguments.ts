@@ -15,12 +15,14 @@ export interface FfmpegJob {
   firstFrameSec: number;
 }
 
-function buildInputArguments({ plan, sourcePath }: FfmpegJob): string[] {
-  // An accurate seek would drop the frame that is on screen at the trim's start.
-  const seekArguments = plan.trim?.startSec
-    ? ["-noaccurate_seek", "-ss", plan.trim.startSec.toFixed(6)]
-    : [];
-  return [...seekArguments, "-i", toFileArgument(sourcePath)];
+/** Makes the trim's start the input's time 0; the filters drop what precedes it. */
+function buildSeekArguments({ plan, source }: FfmpegJob): string[] {
+  if (!plan.trim?.startSec) return [];
+  const startSec = plan.trim.startSec.toFixed(6);
+  // An accurate seek would drop the frame that is on screen at that time.
+  return source.isSeekable
+    ? ["-noaccurate_seek", "-ss", startSec]
+    : ["-itsoffset", `-${startSec}`];
 }
 
 function buildEncoderArguments({ plan, source }: FfmpegJob): string[] {
@@ -105,7 +107,8 @@ function buildMetadataArguments({ plan, source }: FfmpegJob): string[] {
 export function buildFfmpegArguments(job: FfmpegJob): string[] {
   return [
     "-n",
-    ...buildInputArguments(job),
+    ...buildSeekArguments(job),
+    ...["-i", toFileArgument(job.sourcePath)],
     ...buildVideoArguments(job),
     ...buildAudioArguments(job),
     ...buildMetadataArguments(job),

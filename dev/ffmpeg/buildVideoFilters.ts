@@ -1,19 +1,12 @@
-import type { ColorMatrix, EncodingPlan } from "../../src/types/media";
+import type { EncodingPlan } from "../../src/types/media";
 import type { Rotation } from "../../src/types/settings";
-import {
-  HDR_TRANSFER_NAMES,
-  TIMESTAMP_TOLERANCE_SEC,
-  type ProbedMedia,
-} from "./probeMedia";
+import { buildColorFilters } from "./buildColorFilters";
+import { TIMESTAMP_TOLERANCE_SEC, type ProbedMedia } from "./probeMedia";
 
 /** Divisible by every frame rate that a plan can cap to. */
 export const TICKS_PER_SEC = 90_000;
 /** Keeps a frame whose timestamp is slightly early in its own slot. */
 const FRAME_SLOT_TOLERANCE = 0.1;
-/** ITU-R BT.2408: HDR reference white, which becomes SDR white. */
-const REFERENCE_WHITE_NITS = 203;
-const HDR_PEAK_NITS = 1000;
-const BT709_TAGS = "colorspace=bt709:color_primaries=bt709:color_trc=bt709";
 /** The YUV matrices that a player is sure to know. */
 const COMMON_MATRICES = ["bt709", "smpte170m", "bt470bg", "bt2020nc"];
 
@@ -74,48 +67,16 @@ function buildScaleFilters(plan: EncodingPlan, source: ProbedMedia) {
   ];
 }
 
-function buildToneMapFilters(transferName: string) {
-  return [
-    `zscale=tin=${transferName}:pin=bt2020:t=linear:p=bt709:npl=${REFERENCE_WHITE_NITS}`,
-    "format=gbrpf32le",
-    // Mobius leaves midtones as they are and compresses only the highlights.
-    `tonemap=mobius:param=0.5:desat=0:peak=${HDR_PEAK_NITS / REFERENCE_WHITE_NITS}`,
-    "zscale=t=bt709:m=bt709:r=tv",
-    "format=yuv420p",
-    `setparams=${BT709_TAGS}`,
-    // Mastering display and Dolby Vision data would describe the source.
-    "sidedata=mode=delete",
-  ];
-}
-
-/** colorchannelmixer has no offset and no gain above 2: opaque alpha supplies the offset, and the matrix is halved, then doubled. */
-function buildColorFilters(matrix: ColorMatrix) {
-  const halvedGains = matrix.flat().map((gain) => (gain / 2).toFixed(6));
-  return [
-    "scale",
-    "format=gbrap16le",
-    `colorchannelmixer=${halvedGains.join(":")}`,
-    "colorchannelmixer=rr=2:gg=2:bb=2",
-    "scale=out_color_matrix=bt709:out_range=tv",
-    "format=yuv420p",
-    "setparams=range=tv:colorspace=bt709",
-  ];
-}
-
 /** Scaling comes first, so that the other filters handle fewer pixels; the result is the same. */
 export function buildVideoFilters(
   plan: EncodingPlan,
   source: ProbedMedia,
   firstFrameSec: number,
 ): string[] {
-  const { hdrTransfer } = source.metadata;
   return [
     ...buildTimingFilters(plan, firstFrameSec),
     ...buildScaleFilters(plan, source),
     ...ROTATION_FILTERS[plan.rotation],
-    ...(hdrTransfer && plan.hdrTransfer === null
-      ? buildToneMapFilters(HDR_TRANSFER_NAMES[hdrTransfer])
-      : []),
-    ...(plan.colorMatrix ? buildColorFilters(plan.colorMatrix) : []),
+    ...buildColorFilters(plan, source.metadata.hdrTransfer),
   ];
 }

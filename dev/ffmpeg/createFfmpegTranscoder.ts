@@ -10,7 +10,7 @@ import {
 } from "./probeMedia";
 import { runTranscode } from "./runTranscode";
 
-/** Software encoding through the ffmpeg and ffprobe on PATH, built with x264, x265 and zimg. */
+/** Software encoding through the ffmpeg and ffprobe on PATH, built with x264 and x265. */
 export function createFfmpegTranscoder(): Transcoder {
   const activeJobs = new Map<string, AbortController>();
   // Spares each transcode a second ffprobe run over its source.

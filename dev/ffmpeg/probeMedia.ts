@@ -19,10 +19,10 @@ const TRUNCATION_TOLERANCE_SEC = 0.5;
 /** Absorbs the rounding of timestamps; shorter than a frame at 240 fps. */
 export const TIMESTAMP_TOLERANCE_SEC = 0.001;
 
-export const HDR_TRANSFER_NAMES: Record<HdrTransfer, string> = {
-  hlg: "arib-std-b67",
-  pq: "smpte2084",
-};
+const HDR_TRANSFERS = new Map<string | undefined, HdrTransfer>([
+  ["arib-std-b67", "hlg"],
+  ["smpte2084", "pq"],
+]);
 
 /** A file's metadata, and the details that only ffmpeg's arguments need. */
 export interface ProbedMedia {
@@ -31,6 +31,8 @@ export interface ProbedMedia {
   audioStream: ProbedStream | null;
   /** The timestamp that ffmpeg shifts to 0. */
   startTimeSec: number;
+  /** False for MPEG streams, where a seek can land after the last keyframe. */
+  isSeekable: boolean;
   location: string | null;
 }
 
@@ -53,14 +55,6 @@ function getDisplaySize(stream: ProbedStream) {
   return isSideways
     ? { width: stream.height, height: width }
     : { width, height: stream.height };
-}
-
-function getHdrTransfer({ color_transfer }: ProbedStream): HdrTransfer | null {
-  const transfers = ["hlg", "pq"] as const;
-  return (
-    transfers.find((name) => HDR_TRANSFER_NAMES[name] === color_transfer) ??
-    null
-  );
 }
 
 function findCaptureDate({ format }: ProbeReport): string | null {
@@ -129,13 +123,19 @@ async function readMedia(path: string): Promise<ProbedMedia> {
     fps: video.packetsPerSec,
     videoCodec: videoStream.codec_name,
     videoBitrateKbps: video.bitrateKbps,
-    hdrTransfer: getHdrTransfer(videoStream),
+    hdrTransfer: HDR_TRANSFERS.get(videoStream.color_transfer) ?? null,
     audio,
     captureDate: findCaptureDate(report),
     hasLocation: location !== null,
   };
-  const startTimeSec = report.format.start_time;
-  return { metadata, videoStream, audioStream, startTimeSec, location };
+  return {
+    metadata,
+    videoStream,
+    audioStream,
+    location,
+    startTimeSec: report.format.start_time,
+    isSeekable: !report.format.format_name.startsWith("mpeg"),
+  };
 }
 
 export async function probeMedia(path: string): Promise<ProbedMedia> {

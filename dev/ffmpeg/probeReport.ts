@@ -74,6 +74,7 @@ const packetsSchema = z
 
 const reportSchema = z.object({
   format: z.object({
+    format_name: z.string(),
     size: z.coerce.number(),
     start_time: z.coerce.number().default(0),
     duration: numberSchema,

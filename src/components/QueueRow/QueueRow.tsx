@@ -17,12 +17,19 @@ import { RowStatus } from "./RowStatus";
 
 interface QueueRowProps {
   video: VideoItem;
+  /** Keeps the end of a drag from counting as a press. */
+  isSwiped?: boolean;
   onRetry: (videoId: string) => void;
   /** Offered to screen readers, which cannot swipe. */
   onRemove?: () => void;
 }
 
-export function QueueRow({ video, onRetry, onRemove }: QueueRowProps) {
+export function QueueRow({
+  video,
+  isSwiped = false,
+  onRetry,
+  onRemove,
+}: QueueRowProps) {
   const navigation = useAppNavigation();
   const { translate, formatBytes, formatFrameSize } = useTranslator();
   const { isNarrow } = useCompactLayout();
@@ -41,6 +48,7 @@ export function QueueRow({ video, onRetry, onRemove }: QueueRowProps) {
               : []
           }
           onAccessibilityAction={onRemove}
+          disabled={isSwiped}
           onPress={() => navigation.navigate("VideoDetail", { videoId: id })}
         >
           <View style={styles.content}>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import Swipeable, {
   type SwipeableMethods,
 } from "react-native-gesture-handler/ReanimatedSwipeable";
+import Animated, { FadeIn } from "react-native-reanimated";
 
 import { AppIcon } from "../../components/AppIcon";
 import { AppText } from "../../components/AppText";
@@ -72,34 +73,35 @@ export function RemovableRow({
   };
 
   return (
-    <View style={styles.cell}>
+    <Animated.View
+      // Only a new video fades in, and not a row that scrolling mounts.
+      entering={video.state === "loading" ? FadeIn : undefined}
+      style={styles.cell}
+    >
       <Swipeable
         ref={swipeable}
         enabled={isRemovable}
         rightThreshold={REMOVAL_DISTANCE}
         renderRightActions={renderRemovalBackground}
         onSwipeableOpenStartDrag={() => setIsSwiped(true, true)}
-        onSwipeableWillClose={() => setIsSwiped(false, true)}
+        onSwipeableClose={() => setIsSwiped(false, true)}
         onSwipeableOpen={handleSwipeComplete}
         containerStyle={styles.swipeable}
       >
-        <View style={isSwiped && styles.swiped}>
-          <QueueRow
-            video={video}
-            onRetry={onRetry}
-            onRemove={isRemovable ? () => onRemove(video) : undefined}
-          />
-        </View>
+        <QueueRow
+          video={video}
+          isSwiped={isSwiped}
+          onRetry={onRetry}
+          onRemove={isRemovable ? () => onRemove(video) : undefined}
+        />
       </Swipeable>
-    </View>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   cell: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   swipeable: { borderRadius: RADIUS.control },
-  // Keeps the end of a drag from counting as a press.
-  swiped: { pointerEvents: "none" },
   background: {
     flex: 1,
     flexDirection: "row",

@@ -17,6 +17,7 @@ const styles = StyleSheet.create({
     minHeight: 21,
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: SPACING.sm,

@@ -32,6 +32,7 @@ class MockVideoPlayer {
   currentTime = 0;
   duration = 0;
   timeUpdateEventInterval = 0;
+  audioMixingMode = "doNotMix";
   isFullscreen = false;
   private readonly emitter = new EventEmitter();
 
@@ -43,8 +44,9 @@ class MockVideoPlayer {
     name: Name,
     listener: VideoPlayerEvents[Name],
   ) {
-    this.emitter.on(name, listener);
-    return { remove: () => this.emitter.off(name, listener) };
+    // Removing a subscription makes no native call, so it also works after a release.
+    const emitter = this.emitter.on(name, listener);
+    return { remove: () => emitter.off(name, listener) };
   }
 
   play() {
@@ -116,15 +118,37 @@ export function getVideoPlayers(): MockVideoPlayer[] {
   return [...mountedPlayers];
 }
 
+/** Like a native shared object, it throws on any use after `release`. */
+function createReleasablePlayer(uri: string | null) {
+  let isReleased = false;
+  function assertNotReleased(property: string | symbol) {
+    if (isReleased) {
+      throw new Error(`${String(property)} was used on a released player`);
+    }
+  }
+  const target = new MockVideoPlayer(uri);
+  const player = new Proxy(target, {
+    get(_target, property) {
+      assertNotReleased(property);
+      return Reflect.get(target, property);
+    },
+    set(_target, property, value) {
+      assertNotReleased(property);
+      return Reflect.set(target, property, value);
+    },
+  });
+  return { player, release: () => (isReleased = true) };
+}
+
 function useVideoPlayer(
   source: VideoSource,
   setup?: (player: MockVideoPlayer) => void,
 ): MockVideoPlayer {
   const uri = getSourceUri(source);
-  const player = useMemo(() => {
-    const createdPlayer = new MockVideoPlayer(uri);
-    setup?.(createdPlayer);
-    return createdPlayer;
+  const { player, release } = useMemo(() => {
+    const created = createReleasablePlayer(uri);
+    setup?.(created.player);
+    return created;
     // eslint-disable-next-line react-hooks/exhaustive-deps -- The real hook calls `setup` once per source.
   }, [uri]);
 
@@ -132,8 +156,9 @@ function useVideoPlayer(
     mountedPlayers.add(player);
     return () => {
       mountedPlayers.delete(player);
+      release();
     };
-  }, [player]);
+  }, [player, release]);
 
   return player;
 }

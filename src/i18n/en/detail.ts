@@ -1,3 +1,72 @@
 export const detail = {
   title: "Video",
+  original: "Original",
+  output: "Compressed",
+  /** The result that the current settings should give. */
+  planned: "Planned",
+  play: "Play",
+  pause: "Pause",
+  position: "Playback position",
+  time: "%{position} / %{duration}",
+  timeSpoken: "%{position} of %{duration}",
+  fullscreen: {
+    original: "Show the original in full screen",
+    output: "Show the compressed video in full screen",
+  },
+  loadFailed: "Can't load this video",
+  reloadHint: {
+    original: "Loads the original again",
+    output: "Loads the compressed video again",
+  },
+  loading: {
+    title: "Reading this video…",
+    message: "Its details will appear in a moment.",
+  },
+  placeholder: {
+    notCompressed: {
+      title: "Not compressed yet",
+      message: "The result will play here.",
+    },
+    inQueue: { title: "On its way", message: "The result will play here." },
+    saved: {
+      title: "Saved to Photos",
+      message: "The app's copy was removed to free up space.",
+    },
+    lost: {
+      title: "No longer on this phone",
+      message: "Compress it again to get it back.",
+    },
+  },
+  ratio: "Ratio",
+  approximate: "≈ %{value}",
+  result: {
+    saving: "Space saved",
+    noSaving: "No saving — keep original",
+    noSavingMessage: "The compressed copy isn't smaller than the original.",
+  },
+  estimate: {
+    saving: "Expected saving",
+    noSaving: "No saving expected",
+    noSavingMessage: "Try a smaller preset in Configure.",
+  },
+  metadata: {
+    dateKept: "Date kept",
+    dateLost: "Date not kept",
+    locationKept: "Location kept",
+    locationRemoved: "Location removed",
+    hdrKept: "HDR kept",
+    hdrConverted: "HDR converted to standard color",
+  },
+  previousOutputKept: "Below is the result from before this attempt.",
+  waiting: "Waiting for its turn",
+  secondPass: "Second pass",
+  compress: "Compress",
+  compressAgain: "Compress again",
+  share: "Share",
+  save: "Save to Photos",
+  saving: "Saving…",
+  saved: "Saved to Photos",
+  saveFailed: "Not saved",
+  removedTitle: "This video is no longer in the list",
+  removedMessage: "Your original is untouched.",
 };

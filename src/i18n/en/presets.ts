@@ -32,4 +32,38 @@ export const presets = {
     colorAdjusted: "color adjusted",
     audioRemoved: "no audio",
   },
+  hint: "Tap a preset to use it.",
+  inUse: "In use",
+  empty: {
+    title: "No presets yet",
+    message:
+      "Set things up in Configure, then choose “Save as preset” to use them again with one tap.",
+    freeMessage:
+      "With Pro, you can save your own settings and use them again with one tap.",
+    action: "Open Configure",
+  },
+  locked: {
+    title: "Your presets need Pro",
+    message: "They stay here, and work again as soon as you have Pro.",
+  },
+  nameDialog: {
+    saveTitle: "Save as preset",
+    renameTitle: "Rename preset",
+    field: "Preset name",
+    length: "%{length}/%{max}",
+    save: "Save",
+    issues: {
+      empty: "Enter a name.",
+      tooLong: "Use %{max} characters or fewer.",
+      duplicate: "You already have a preset with this name.",
+    },
+  },
+  renameLabel: "Rename %{name}",
+  deleteLabel: "Delete %{name}",
+  deleteDialog: {
+    title: "Delete “%{name}”?",
+    message:
+      "This can't be undone. Your videos and current settings stay as they are.",
+    confirm: "Delete",
+  },
 };

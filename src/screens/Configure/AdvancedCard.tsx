@@ -1,0 +1,117 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import { memo } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { AppIcon } from "../../components/AppIcon";
+import { AppText } from "../../components/AppText";
+import { FieldMessage } from "../../components/FieldMessage";
+import { SwitchRow } from "../../components/SwitchRow";
+import { FRAME_RATE_OPTIONS } from "../../domain/settingsSchema";
+import { useTranslator } from "../../hooks/useTranslator";
+import { PRESSED_OPACITY, SPACING } from "../../theme/tokens";
+import { AudioGroup } from "./AudioGroup";
+import { FileSizeGroup } from "./FileSizeGroup";
+import { FormCard } from "./FormCard";
+import { FormGroup } from "./FormGroup";
+import { NumberFieldMessage } from "./NumberFieldMessage";
+import { SegmentedControl } from "./SegmentedControl";
+import { TargetSizeBanner } from "./TargetSizeBanner";
+import type { FormController } from "./useSettingsDraft";
+
+interface AdvancedCardProps {
+  controller: FormController;
+  isExpanded: boolean;
+  onExpandedChange: (isExpanded: boolean) => void;
+}
+
+export const AdvancedCard = memo(function AdvancedCard({
+  controller,
+  isExpanded,
+  onExpandedChange,
+}: AdvancedCardProps) {
+  const { translate, formatNumber } = useTranslator();
+  const { options, changeOptions } = controller;
+
+  return (
+    <FormCard>
+      <Pressable
+        role="button"
+        aria-label={translate("configure.advanced.label")}
+        aria-expanded={isExpanded}
+        accessibilityHint={translate("configure.advanced.summary")}
+        onPress={() => onExpandedChange(!isExpanded)}
+        style={({ pressed }) => [styles.header, pressed && styles.pressed]}
+      >
+        <View style={styles.titles}>
+          <AppText variant="bodyStrong">
+            {translate("configure.advanced.label")}
+          </AppText>
+          {!isExpanded && (
+            <AppText variant="caption" color="textSecondary">
+              {translate("configure.advanced.summary")}
+            </AppText>
+          )}
+        </View>
+        <AppIcon
+          icon={isExpanded ? ChevronUp : ChevronDown}
+          color="textSecondary"
+        />
+      </Pressable>
+      {isExpanded ? (
+        <>
+          <FileSizeGroup controller={controller} />
+          <FormGroup label={translate("configure.frameRate.label")}>
+            <SegmentedControl
+              accessibilityLabel={translate("configure.frameRate.label")}
+              values={[null, ...FRAME_RATE_OPTIONS]}
+              selectedValue={options.fps}
+              getLabel={(fps) =>
+                fps === null
+                  ? translate("configure.original")
+                  : formatNumber(fps)
+              }
+              onChange={(fps) => changeOptions({ fps })}
+            />
+            <FieldMessage message={translate("configure.frameRate.hint")} />
+          </FormGroup>
+          <AudioGroup controller={controller} />
+          <FormGroup label={translate("configure.privacy.label")}>
+            <SwitchRow
+              label={translate("configure.privacy.keepLocation")}
+              description={translate("configure.privacy.keepLocationHint")}
+              isOn={options.keepLocation}
+              onChange={(keepLocation) => changeOptions({ keepLocation })}
+            />
+          </FormGroup>
+        </>
+      ) : (
+        <>
+          <NumberFieldMessage controller={controller} name="bitrateKbps" />
+          <NumberFieldMessage controller={controller} name="targetSizeMB" />
+          <TargetSizeBanner controller={controller} />
+        </>
+      )}
+    </FormCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The touch target includes the card's padding.
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    margin: -SPACING.lg,
+    padding: SPACING.lg,
+  },
+  titles: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.sm,
+  },
+  pressed: { opacity: PRESSED_OPACITY },
+});

@@ -28,7 +28,10 @@ export type PlanResult =
   | { plan: null; errorCode: "target_too_small"; minimumTargetMB: number };
 
 /** The kept part of the source, and each output track's duration within it. */
-function planTimeline(source: VideoMetadata, settings: CompressionSettings) {
+export function planTimeline(
+  source: VideoMetadata,
+  settings: CompressionSettings,
+) {
   const range: TimeRange = {
     startSec: settings.trimStart ?? 0,
     endSec: Math.min(settings.trimEnd ?? Infinity, source.durationSec),

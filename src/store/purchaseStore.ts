@@ -7,7 +7,7 @@ export type PurchaseStatus =
 export interface PurchaseState {
   entitlement: Entitlement;
   purchaseStatus: PurchaseStatus;
-  /** Null while it loads, and when the store is unreachable. */
+  /** Null until the store has answered. */
   product: Product | null;
   /** Also true before the first request, so that no failure shows before it. */
   isLoadingProduct: boolean;

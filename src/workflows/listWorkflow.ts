@@ -1,3 +1,4 @@
+import { processInChunks } from "../utils/chunks";
 import type { CompressionQueue } from "./queue/compressionQueue";
 import { deleteFiles, type WorkflowContext } from "./workflowContext";
 
@@ -19,9 +20,9 @@ export function createListWorkflow(
     ) {
       updateBatch({ state: "idle", startedAt: null, finishedAt: null });
     }
-    for (const id of videoIds) {
-      await deleteFiles(context, id);
-    }
+    await processInChunks(videoIds, (chunk) =>
+      Promise.all(chunk.map((id) => deleteFiles(context, id))),
+    );
   }
 
   return {

@@ -107,7 +107,10 @@ export function createPurchaseWorkflow({ services, stores }: WorkflowContext) {
       );
       const product = await billing.getProduct();
       clearTimeout(timeout);
-      setState({ product, isLoadingProduct: false });
+      setState({
+        product: product ?? getState().product,
+        isLoadingProduct: false,
+      });
     },
 
     /** Clears a finished request's message, for the next visit to Upgrade. */

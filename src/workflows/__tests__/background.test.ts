@@ -77,6 +77,13 @@ describe("the background task", () => {
     expect(app.services.backgroundTask.content).not.toBeNull();
   });
 
+  it("is reported as unavailable once it has expired", async () => {
+    const app = await launchWithVideos(1);
+    await app.startBatch();
+    app.services.backgroundTask.expireTask();
+    expect(app.stores.device.getState().backgroundMode).toBe("foregroundOnly");
+  });
+
   it("does not hold up the run when it fails to start", async () => {
     const app = await launchWithVideos(1);
     vi.spyOn(app.services.backgroundTask, "start").mockRejectedValue(

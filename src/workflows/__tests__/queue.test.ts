@@ -360,6 +360,20 @@ describe("progress", () => {
     );
   });
 
+  it("weighs a trimmed video by the part that is kept", async () => {
+    const app = await launchTestApp({ isPro: true });
+    await app.importVideos([
+      { name: "long.mp4", metadata: { durationSec: 90 } },
+      { name: "short.mp4", metadata: { durationSec: 10 } },
+    ]);
+    app.applySettings({ trimEnd: 10 });
+    await app.startBatch();
+    app.services.encoder.getJob("long.mp4").reportProgress(0.5);
+    expect(app.stores.progress.getState().runProgress.fraction).toBeCloseTo(
+      0.25,
+    );
+  });
+
   it("writes nothing to storage", async () => {
     const app = await startRun(1);
     const { writeCount } = app.services.storage;

@@ -5,13 +5,11 @@ import type { Notice } from "../../store/noticeStore";
 import { hasErrorCode } from "../../types/errors";
 import type { PickedVideo } from "../../types/files";
 import type { SourceKind, VideoItem } from "../../types/video";
+import { processInChunks } from "../../utils/chunks";
 import type { WorkflowContext } from "../workflowContext";
 import { createFingerprint } from "./fingerprint";
 import { showImportFailure } from "./showImportFailure";
 import type { VideoLoader } from "./videoLoader";
-
-/** Rows appear a chunk at a time: soon, but without one list update per video. */
-const CHUNK_SIZE = 20;
 
 /** The picked videos that added no row. */
 interface SkippedPicks {
@@ -141,9 +139,7 @@ export function createVideoImporter(
         overLimitCount: 0,
         reloadingVideos: [],
       };
-      for (let index = 0; index < picks.length; index += CHUNK_SIZE) {
-        await importChunk(picks.slice(index, index + CHUNK_SIZE), skipped);
-      }
+      await processInChunks(picks, (chunk) => importChunk(chunk, skipped));
       showCount("duplicatesSkipped", skipped.duplicateCount);
       showCount("batchLimitReached", skipped.overLimitCount);
       reportRestoredSources(skipped.reloadingVideos).catch(logError);

@@ -68,6 +68,7 @@ export function createRunEffects(
   });
   backgroundTask.addExpirationListener(() => {
     isTaskActive = false;
+    stores.device.setState({ backgroundMode: "foregroundOnly" });
   });
   device.addForegroundListener((isForeground) => {
     if (isForeground) {

@@ -1,3 +1,4 @@
+import { planTimeline } from "../../domain/encodingPlan";
 import {
   startTimeEstimate,
   updateTimeEstimate,
@@ -16,6 +17,14 @@ interface VideoWork {
   /** Fractional during a pass. */
   completedPassCount: number;
   isDone: boolean;
+}
+
+function getPassCost({ metadata, settings }: VideoItem): number {
+  return metadata && settings
+    ? planTimeline(metadata, settings).videoDurationSec *
+        metadata.width *
+        metadata.height
+    : 0;
 }
 
 export type RunTracker = ReturnType<typeof createRunTracker>;
@@ -67,12 +76,11 @@ export function createRunTracker({ stores }: WorkflowContext) {
 
     /** Also restarts a video that is queued again. */
     addVideos(videos: readonly VideoItem[]) {
-      for (const { id, metadata, settings } of videos) {
+      for (const video of videos) {
+        const { id, settings } = video;
         activePasses.delete(id);
         setWork(id, {
-          passCost: metadata
-            ? metadata.durationSec * metadata.width * metadata.height
-            : 0,
+          passCost: getPassCost(video),
           expectedPassCount: settings?.twoPass ? 2 : 1,
           completedPassCount: 0,
           isDone: false,

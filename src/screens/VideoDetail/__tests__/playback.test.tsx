@@ -178,6 +178,17 @@ describe("full screen", () => {
     expect(output).toMatchObject({ playing: false, muted: true });
   });
 
+  it("has the system's controls", async () => {
+    await renderPlayers();
+
+    await pressButton("Show the compressed video in full screen");
+
+    expect(getPane("output").getByTestId("video-view")).toHaveProp(
+      "nativeControls",
+      true,
+    );
+  });
+
   it("returns both to the moment at which it was closed", async () => {
     const { original } = await renderPlayingPlayers();
     await pressButton("Show the original in full screen");

@@ -1,6 +1,6 @@
 import { useVideoPlayer, VideoView } from "expo-video";
 import Maximize2 from "lucide-react-native/icons/maximize-2";
-import { useLayoutEffect, useRef } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { IconButton } from "../../../components/IconButton";
@@ -28,6 +28,7 @@ export function PlayerView({
   const { palette } = useAppTheme();
   const { translate } = useTranslator();
   const viewRef = useRef<VideoView>(null);
+  const [isFullscreen, setIsFullscreen] = useState(false);
   const player = useVideoPlayer(fileStore.getUri(path), (createdPlayer) => {
     // The iOS default stops other apps' audio even for a muted player.
     createdPlayer.audioMixingMode = "auto";
@@ -41,18 +42,29 @@ export function PlayerView({
     [controller, isLoaded, player, playerRole],
   );
 
+  function handleFullscreenEnter() {
+    setIsFullscreen(true);
+    controller.handleFullscreenEnter(playerRole);
+  }
+
+  function handleFullscreenExit() {
+    setIsFullscreen(false);
+    controller.handleFullscreenExit();
+  }
+
   return (
     <View style={styles.frame}>
       <VideoView
         ref={viewRef}
         player={player}
-        nativeControls={false}
+        // iOS uses one view controller inline and in full screen, where its controls are the way out.
+        nativeControls={isFullscreen}
         contentFit="contain"
         // Android's default surface ignores rounded corners and screen transitions.
         surfaceType="textureView"
         allowsVideoFrameAnalysis={false}
-        onFullscreenEnter={() => controller.handleFullscreenEnter(playerRole)}
-        onFullscreenExit={controller.handleFullscreenExit}
+        onFullscreenEnter={handleFullscreenEnter}
+        onFullscreenExit={handleFullscreenExit}
         style={styles.video}
       />
       {isLoaded ? (

@@ -5,7 +5,7 @@ export const PANE_GAP = SPACING.sm;
 
 const STACKED_ASPECT_RATIO = 16 / 9;
 /** Leaves room for the header, the playback controls and the footer. */
-const MAX_WINDOW_HEIGHT_FRACTION = 0.6;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.54;
 
 /** Side by side, unless one frame is landscape and would become too small. */
 export function getPaneLayout(

@@ -15,6 +15,12 @@ vi.mock("react-native-gesture-handler/ReanimatedSwipeable", async () => {
   return swipeableMock;
 });
 
+// vitest-native's SVG preset omits this element.
+vi.mock("react-native-svg", async (importOriginal) => ({
+  ...(await importOriginal<object>()),
+  Filter: "Filter",
+}));
+
 beforeAll(() => {
   // An Android ripple sends these commands to its native view, which does not exist here.
   const { Commands } = createRequire(import.meta.url)(

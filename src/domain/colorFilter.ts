@@ -1,8 +1,8 @@
 import type { ColorMatrix, ColorMatrixRow } from "../types/media";
 
 const GAMMA = 2.2;
-const DARK_GRAY = 0.25;
-const LIGHT_GRAY = 0.75;
+const DARK_GRAY = 0.3;
+const LIGHT_GRAY = 0.7;
 const ALPHA_ROW = [0, 0, 0, 1, 0];
 
 function convertToLinear(value: number): number {

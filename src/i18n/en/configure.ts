@@ -21,7 +21,7 @@ export const configure = {
     hints: {
       original: "Videos keep their width and height.",
       auto: "Halves the size until it fits within 1280×720.",
-      custom: "Videos fit inside this size, upright or wide, uncropped.",
+      custom: "Videos fit inside this size, uncropped.",
     },
     /** The sign between the width and height fields. */
     times: "×",
@@ -45,20 +45,21 @@ export const configure = {
     videoBitrate: "Video bitrate ≈ %{bitrate} kbps",
     videoBitrateRange: "Video bitrate ≈ %{min}–%{max} kbps",
     allowDownscale: "Lower resolution if needed",
-    allowDownscaleHint: "A smaller picture looks cleaner at a tight target.",
+    allowDownscaleHint: "Looks cleaner at a tight target.",
     twoPass: "Two-pass encoding",
     twoPassHint:
       "Checks the result, and compresses again if its size is off. Can take twice as long.",
   },
   frameRate: {
     label: "Frame rate",
-    hint: "The most frames per second. Slower videos keep their rate.",
+    hint: "Videos with a lower rate keep theirs.",
   },
   audio: {
     label: "Audio",
     remove: "Remove audio",
     bitrate: "Audio bitrate",
-    sampleRate: "Sample rate (kHz)",
+    sampleRate: "Sample rate",
+    kilohertz: "%{value} kHz",
   },
   privacy: {
     label: "Privacy",
@@ -67,7 +68,7 @@ export const configure = {
   },
   trim: {
     label: "Trim",
-    hint: "Every video keeps this part. Leave empty to keep it all.",
+    hint: "Leave both empty to keep the whole video.",
   },
   rotation: { label: "Rotation", degrees: "%{value}°" },
   color: {
@@ -115,14 +116,14 @@ export const configure = {
     targetTooSmall: "Target too small",
     targetTooSmallMessage: {
       one: "%{names} needs at least %{minimum} MB.",
-      other: "%{names} need a larger target. %{minimum} MB fits them all.",
+      other: "It takes %{minimum} MB to fit all of these videos: %{names}",
     },
     useMinimum: "Use %{minimum} MB",
     outsideTrim: "Outside trim range",
     outsideTrimMessage: {
       one: "%{names} ends before the trim starts, so it can't be compressed.",
       other:
-        "%{names} end before the trim starts, so they can't be compressed.",
+        "These videos end before the trim starts, so they can't be compressed: %{names}",
     },
     alreadySmall: {
       one: "%{count} video may not get much smaller with these settings.",

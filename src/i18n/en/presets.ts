@@ -44,7 +44,7 @@ export const presets = {
   },
   locked: {
     title: "Your presets need Pro",
-    message: "They stay here, and work again as soon as you have Pro.",
+    message: "They stay here until you have Pro again.",
   },
   nameDialog: {
     saveTitle: "Save as preset",

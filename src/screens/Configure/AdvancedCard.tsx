@@ -2,6 +2,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { memo } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
 
 import { AppIcon } from "../../components/AppIcon";
 import { AppText } from "../../components/AppText";
@@ -31,7 +32,15 @@ export const AdvancedCard = memo(function AdvancedCard({
   onExpandedChange,
 }: AdvancedCardProps) {
   const { translate, formatNumber } = useTranslator();
-  const { options, changeOptions } = controller;
+  const { options, focusedField, changeOptions } = controller;
+
+  function handleToggle() {
+    // A field that unmounts receives no blur event.
+    if (focusedField !== null) {
+      controller.endEditing(focusedField);
+    }
+    onExpandedChange(!isExpanded);
+  }
 
   return (
     <FormCard>
@@ -40,7 +49,7 @@ export const AdvancedCard = memo(function AdvancedCard({
         aria-label={translate("configure.advanced.label")}
         aria-expanded={isExpanded}
         accessibilityHint={translate("configure.advanced.summary")}
-        onPress={() => onExpandedChange(!isExpanded)}
+        onPress={handleToggle}
         style={({ pressed }) => [styles.header, pressed && styles.pressed]}
       >
         <View style={styles.titles}>
@@ -61,6 +70,7 @@ export const AdvancedCard = memo(function AdvancedCard({
       {isExpanded ? (
         <>
           <FileSizeGroup controller={controller} />
+          <Divider />
           <FormGroup label={translate("configure.frameRate.label")}>
             <SegmentedControl
               accessibilityLabel={translate("configure.frameRate.label")}
@@ -75,7 +85,9 @@ export const AdvancedCard = memo(function AdvancedCard({
             />
             <FieldMessage message={translate("configure.frameRate.hint")} />
           </FormGroup>
+          <Divider />
           <AudioGroup controller={controller} />
+          <Divider />
           <FormGroup label={translate("configure.privacy.label")}>
             <SwitchRow
               label={translate("configure.privacy.keepLocation")}

@@ -17,7 +17,7 @@ interface AudioGroupProps {
 }
 
 export function AudioGroup({ controller }: AudioGroupProps) {
-  const { translate, formatNumber } = useTranslator();
+  const { translate } = useTranslator();
   const isPro = useIsPro();
   const { options, changeOptions } = controller;
 
@@ -51,7 +51,9 @@ export function AudioGroup({ controller }: AudioGroupProps) {
               getLabel={(rateHz) =>
                 rateHz === null
                   ? translate("configure.original")
-                  : formatNumber(rateHz / 1000)
+                  : translate("configure.audio.kilohertz", {
+                      value: rateHz / 1000,
+                    })
               }
               onChange={(sampleRateHz) => changeOptions({ sampleRateHz })}
             />

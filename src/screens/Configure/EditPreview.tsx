@@ -14,7 +14,7 @@ import type { Rotation } from "../../types/settings";
 import type { VideoItem } from "../../types/video";
 import { SampleScene } from "./SampleScene";
 
-const STAGE_HEIGHT = 164;
+const MAX_STAGE_HEIGHT = 200;
 /** The screen's and the card's padding and the card's border, on both sides. */
 const STAGE_MARGIN = 2 * (2 * SPACING.lg + 1);
 const SAMPLE_SIZE: FrameSize = { width: 16, height: 9 };
@@ -27,12 +27,12 @@ const FILTER_COLOR_SPACE = Platform.OS === "android" ? "gamma" : "linear";
 function fitFrame(
   { width, height }: FrameSize,
   rotation: Rotation,
-  stageWidth: number,
+  stage: FrameSize,
 ): FrameSize {
   const scale =
     rotation % 180 === 0
-      ? Math.min(stageWidth / width, STAGE_HEIGHT / height)
-      : Math.min(stageWidth / height, STAGE_HEIGHT / width);
+      ? Math.min(stage.width / width, stage.height / height)
+      : Math.min(stage.width / height, stage.height / width);
   return {
     width: Math.round(width * scale),
     height: Math.round(height * scale),
@@ -50,7 +50,11 @@ export function EditPreview({ video, rotation, color }: EditPreviewProps) {
   const { palette } = useAppTheme();
   const { translate } = useTranslator();
   const stageWidth = useWindowDimensions().width - STAGE_MARGIN;
-  const size = fitFrame(video?.metadata ?? SAMPLE_SIZE, rotation, stageWidth);
+  const stage = {
+    width: stageWidth,
+    height: Math.min(MAX_STAGE_HEIGHT, (stageWidth * 9) / 16),
+  };
+  const size = fitFrame(video?.metadata ?? SAMPLE_SIZE, rotation, stage);
   const matrix = createColorMatrix(color);
 
   return (
@@ -58,7 +62,10 @@ export function EditPreview({ video, rotation, color }: EditPreviewProps) {
       accessible
       role="img"
       aria-label={translate("configure.preview.description")}
-      style={[styles.stage, { backgroundColor: palette.background }]}
+      style={[
+        styles.stage,
+        { height: stage.height, backgroundColor: palette.background },
+      ]}
     >
       <View
         testID="preview-frame"
@@ -101,7 +108,6 @@ export function EditPreview({ video, rotation, color }: EditPreviewProps) {
 
 const styles = StyleSheet.create({
   stage: {
-    height: STAGE_HEIGHT,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.chip,

@@ -33,14 +33,29 @@ export function FileSizeGroup({ controller }: FileSizeGroupProps) {
   );
 
   return (
-    <FormGroup label={translate("configure.size.label")}>
-      <SegmentedControl
-        accessibilityLabel={translate("configure.size.label")}
-        values={BITRATE_MODES}
-        selectedValue={options.bitrateMode}
-        getLabel={(mode) => translate(`configure.size.modes.${mode}`)}
-        onChange={(bitrateMode) => changeOptions({ bitrateMode })}
-      />
+    <>
+      <FormGroup label={translate("configure.size.label")}>
+        <SegmentedControl
+          accessibilityLabel={translate("configure.size.label")}
+          values={BITRATE_MODES}
+          selectedValue={options.bitrateMode}
+          getLabel={(mode) => translate(`configure.size.modes.${mode}`)}
+          onChange={(bitrateMode) => changeOptions({ bitrateMode })}
+        />
+        {options.bitrateMode === "bitrate" && (
+          <NumberFieldRow controller={controller} names={["bitrateKbps"]} />
+        )}
+        {options.bitrateMode === "targetSize" && (
+          <>
+            <NumberFieldRow controller={controller} names={["targetSizeMB"]} />
+            {bitrateHint}
+            {options.allowDownscale && hasEstimate && (
+              <OutputSizes frameSizes={estimate.frameSizes} />
+            )}
+            <TargetSizeBanner controller={controller} />
+          </>
+        )}
+      </FormGroup>
       {options.bitrateMode === "automatic" && (
         <FormGroup label={translate("configure.size.quality")}>
           <SegmentedControl
@@ -55,24 +70,13 @@ export function FileSizeGroup({ controller }: FileSizeGroupProps) {
           {bitrateHint}
         </FormGroup>
       )}
-      {options.bitrateMode === "bitrate" && (
-        <NumberFieldRow controller={controller} names={["bitrateKbps"]} />
-      )}
       {options.bitrateMode === "targetSize" && (
-        <>
-          <NumberFieldRow controller={controller} names={["targetSizeMB"]} />
-          {bitrateHint}
-          <TargetSizeBanner controller={controller} />
-          <SwitchRow
-            label={translate("configure.size.allowDownscale")}
-            description={translate("configure.size.allowDownscaleHint")}
-            isOn={options.allowDownscale}
-            onChange={(allowDownscale) => changeOptions({ allowDownscale })}
-          />
-          {options.allowDownscale && hasEstimate && (
-            <OutputSizes frameSizes={estimate.frameSizes} />
-          )}
-        </>
+        <SwitchRow
+          label={translate("configure.size.allowDownscale")}
+          description={translate("configure.size.allowDownscaleHint")}
+          isOn={options.allowDownscale}
+          onChange={(allowDownscale) => changeOptions({ allowDownscale })}
+        />
       )}
       <SwitchRow
         label={translate("configure.size.twoPass")}
@@ -80,6 +84,6 @@ export function FileSizeGroup({ controller }: FileSizeGroupProps) {
         isOn={options.twoPass}
         onChange={(twoPass) => changeOptions({ twoPass })}
       />
-    </FormGroup>
+    </>
   );
 }

@@ -49,7 +49,6 @@ export function SliderRow({
         value={getStepIndex(value)}
         disabled={isDisabled}
         onValueChange={handleValueChange}
-        style={styles.slider}
       />
     </View>
   );
@@ -61,6 +60,4 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: SPACING.sm,
   },
-  // The touch target stays 44 high and overlaps the gaps around it.
-  slider: { marginVertical: -SPACING.xs },
 });

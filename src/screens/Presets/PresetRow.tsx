@@ -1,4 +1,3 @@
-import Bookmark from "lucide-react-native/icons/bookmark";
 import Check from "lucide-react-native/icons/check";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
@@ -7,7 +6,6 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
 import { IconButton } from "../../components/IconButton";
-import { IconTile } from "../../components/IconTile";
 import { OutlinedCard } from "../../components/OutlinedCard";
 import { ProBadge } from "../../components/ProBadge";
 import { useSettingsDetails } from "../../hooks/useSettingsDescription";
@@ -47,7 +45,6 @@ export function PresetRow({
         onPress={onPress}
         style={({ pressed }) => [styles.main, pressed && styles.pressed]}
       >
-        <IconTile icon={Bookmark} tone={isLocked ? "neutral" : "primary"} />
         <View style={styles.text}>
           <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="caption" color="textSecondary">
@@ -91,7 +88,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
-    padding: SPACING.md,
+    padding: SPACING.lg,
   },
   text: { flex: 1 },
   badge: { alignSelf: "flex-start", marginTop: SPACING.xs },

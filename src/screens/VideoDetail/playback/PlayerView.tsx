@@ -6,6 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { IconButton } from "../../../components/IconButton";
 import { useRuntime } from "../../../hooks/useRuntime";
 import { useTranslator } from "../../../hooks/useTranslator";
+import { darkPalette } from "../../../theme/palettes";
 import { useAppTheme } from "../../../theme/themes";
 import type { PlaybackController, PlayerRole } from "./playbackController";
 import { usePlayerLoad } from "./usePlayerLoad";
@@ -53,7 +54,7 @@ export function PlayerView({
   }
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, isLoaded && styles.letterbox]}>
       <VideoView
         ref={viewRef}
         player={player}
@@ -88,6 +89,8 @@ export function PlayerView({
 
 const styles = StyleSheet.create({
   frame: { position: "absolute", inset: 0 },
+  // Dark in both themes, like the bars of any video player.
+  letterbox: { backgroundColor: darkPalette.background },
   video: { width: "100%", height: "100%" },
   fullscreenButton: { position: "absolute", end: 0, bottom: 0 },
 });

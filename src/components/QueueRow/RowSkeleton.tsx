@@ -15,11 +15,11 @@ const PULSE_TIMING = { duration: 800 };
 export function RowSkeleton() {
   const { palette } = useAppTheme();
   const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const color = { backgroundColor: palette.outline };
 
   useEffect(() => {
-    opacity.value = withRepeat(withTiming(0.45, PULSE_TIMING), -1, true);
+    opacity.set(withRepeat(withTiming(0.45, PULSE_TIMING), -1, true));
   }, [opacity]);
 
   return (

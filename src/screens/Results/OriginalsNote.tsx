@@ -31,12 +31,7 @@ export function OriginalsNote() {
 }
 
 const styles = StyleSheet.create({
-  note: {
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.lg,
-  },
+  note: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
   line: {
     flexDirection: "row",
     alignItems: "center",

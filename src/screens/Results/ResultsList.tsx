@@ -5,16 +5,15 @@ import { StyleSheet, View } from "react-native";
 import { QueueRow } from "../../components/QueueRow/QueueRow";
 import { useSave, useVideo } from "../../hooks/useStores";
 import { SPACING } from "../../theme/tokens";
-import { OriginalsNote } from "./OriginalsNote";
 import { ResultsOverview } from "./ResultsOverview";
-import { useRetryableIds } from "./useRetryableIds";
+import { useResultVideoIds } from "./useResultVideoIds";
 
-interface FailedRowProps {
+interface ResultRowProps {
   videoId: string;
   onRetry: (videoId: string) => void;
 }
 
-function FailedRow({ videoId, onRetry }: FailedRowProps) {
+function ResultRow({ videoId, onRetry }: ResultRowProps) {
   const video = useVideo(videoId);
 
   return (
@@ -29,7 +28,7 @@ interface ResultsListProps {
 }
 
 export function ResultsList({ onRetry }: ResultsListProps) {
-  const videoIds = useRetryableIds();
+  const videoIds = useResultVideoIds();
   const list = useRef<FlashListRef<string>>(null);
   const hasSaveReport = useSave(
     (state) => state.saveAllReport?.isFinished === true,
@@ -47,17 +46,16 @@ export function ResultsList({ onRetry }: ResultsListProps) {
       ref={list}
       data={videoIds}
       keyExtractor={(videoId) => videoId}
-      renderItem={({ item }) => <FailedRow videoId={item} onRetry={onRetry} />}
+      renderItem={({ item }) => <ResultRow videoId={item} onRetry={onRetry} />}
       // It would scroll the overview away when a row is inserted at the top.
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={ResultsOverview}
-      ListFooterComponent={OriginalsNote}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg },
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   cell: { paddingBottom: SPACING.sm },
 });

@@ -4,6 +4,7 @@ import { ToneBanner } from "../../components/ToneBanner";
 import { useSave, useSummary } from "../../hooks/useStores";
 import { useTranslator } from "../../hooks/useTranslator";
 import { SPACING } from "../../theme/tokens";
+import { OriginalsNote } from "./OriginalsNote";
 import { OutcomeCounts } from "./OutcomeCounts";
 import { SaveReportBanner } from "./SaveReportBanner";
 import { SavingsFigure } from "./SavingsFigure";
@@ -30,6 +31,7 @@ export function ResultsOverview() {
           })}
         />
       )}
+      <OriginalsNote />
     </View>
   );
 }

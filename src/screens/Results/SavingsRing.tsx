@@ -40,11 +40,11 @@ export function SavingsRing({ fraction, size, children }: SavingsRingProps) {
   const [startColor, endColor] = GRADIENTS.brand;
   const shownFraction = useSharedValue(0);
   const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: CIRCUMFERENCE * (1 - shownFraction.value),
+    strokeDashoffset: CIRCUMFERENCE * (1 - shownFraction.get()),
   }));
 
   useEffect(() => {
-    shownFraction.value = withTiming(fraction, FILL_TIMING);
+    shownFraction.set(withTiming(fraction, FILL_TIMING));
   }, [fraction, shownFraction]);
 
   return (

@@ -132,7 +132,8 @@ export function createEncodingPlan(
     twoPass: settings.twoPass,
   };
   const estimatedBytes = estimateOutputBytes(plan, audioDurationSec);
-  return { plan: { ...plan, estimatedBytes }, errorCode: null };
+  // Not a spread: Configure plans every video on each change, and the copy was most of that time.
+  return { plan: Object.assign(plan, { estimatedBytes }), errorCode: null };
 }
 
 /** The video bitrate to show: the nominal figure for a target size, unless a cap is lower. */

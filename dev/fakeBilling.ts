@@ -13,8 +13,6 @@ export type BillingMode = (typeof BILLING_MODES)[number];
 
 const OWNED: Ownership = { status: "owned", purchaseId: "fake-purchase" };
 
-export type FakeBilling = ReturnType<typeof createFakeBilling>;
-
 export function createFakeBilling({ isOwned = false } = {}) {
   const listeners: ((ownership: Ownership) => void)[] = [];
   const heldRequests: (() => void)[] = [];

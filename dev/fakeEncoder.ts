@@ -52,8 +52,6 @@ function createJob(
   return { job, outcome };
 }
 
-export type FakeEncoder = ReturnType<typeof createFakeEncoder>;
-
 /** Plans like the real encoder but encodes nothing. It does not check storage or sources. */
 export function createFakeEncoder({
   getCapabilities,

@@ -21,8 +21,6 @@ export interface FakeServicesOptions {
   fileStore?: FakeFileStore;
 }
 
-export type FakeServices = ReturnType<typeof createFakeServices>;
-
 /** Every service as a fake with its controls. All of them settle without timers or I/O. */
 export function createFakeServices({
   isPro = false,

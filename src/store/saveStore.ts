@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import type { SaveErrorCode } from "../types/errors";
 
-export interface SaveFailure {
+interface SaveFailure {
   videoId: string;
   name: string;
   errorCode: SaveErrorCode;

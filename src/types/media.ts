@@ -61,7 +61,7 @@ export interface AudioPlan {
 }
 
 /** The rule that set the video bitrate: "quality" is the automatic formula, "source" the cap at the source's bitrate. */
-export type BitrateOrigin = "quality" | "source" | "typed" | "targetSize";
+type BitrateOrigin = "quality" | "source" | "typed" | "targetSize";
 
 /** Final values for one MP4 output. `width` and `height` are display dimensions, after `rotation`. */
 export interface EncodingPlan extends FrameSize {

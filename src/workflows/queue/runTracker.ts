@@ -27,8 +27,6 @@ function getPassCost({ metadata, settings }: VideoItem): number {
     : 0;
 }
 
-export type RunTracker = ReturnType<typeof createRunTracker>;
-
 /** Publishes the progress and remaining time of one run and of its active videos. */
 export function createRunTracker({ stores }: WorkflowContext) {
   const workByVideoId = new Map<string, VideoWork>();

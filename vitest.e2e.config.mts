@@ -6,7 +6,8 @@ export default defineConfig({
     globalSetup: ["e2e/harness/globalSetup.ts"],
     // Each file runs a browser that encodes in software.
     fileParallelism: false,
-    testTimeout: 120_000,
+    // It only ends a test that hangs.
+    testTimeout: 300_000,
     hookTimeout: 60_000,
   },
 });

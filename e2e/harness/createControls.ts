@@ -29,6 +29,8 @@ export function createControls(page: Page, language: Language) {
     findField: (...message: Message) =>
       page.getByRole("textbox", { name: translate(...message) }).last(),
     press: (...message: Message) => find(...message).click(),
+    /** Opens Video Detail from a row of Home or Results. */
+    pressRow: (videoName: string) => findText(videoName).click(),
     scrollTo: (...message: Message) =>
       find(...message).evaluate((element) =>
         element.scrollIntoView({ block: "start" }),

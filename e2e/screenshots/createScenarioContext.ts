@@ -5,7 +5,6 @@ import type { ScriptedApp } from "../../dev/preview/scripted/createScriptedApp";
 import { toDeviceLocale } from "../../dev/preview/toDeviceLocale";
 import type { TestVideo } from "../../dev/testing/createTestApp";
 import type { Language } from "../../src/types/preferences";
-import type { RouteParams } from "../../src/types/routes";
 import { createControls } from "../harness/createControls";
 
 interface LaunchOptions extends Pick<
@@ -77,15 +76,5 @@ export function createScenarioContext(page: Page, language: Language) {
       );
       await renderApp();
     },
-
-    navigate: (name: Exclude<keyof RouteParams, "VideoDetail">) =>
-      run((app, name) => app.navigate(name), name),
-
-    openVideoDetail: (videoName: string) =>
-      run(
-        (app, name) =>
-          app.navigate("VideoDetail", { videoId: app.getVideo(name).id }),
-        videoName,
-      ),
   };
 }

@@ -3,7 +3,7 @@ import { createBrowserApp, type BrowserApp } from "./createBrowserApp";
 
 declare global {
   interface Window {
-    /** Defined in app mode, for the dev panel and the browser tests. */
+    /** Defined in app mode, for the dev panel. */
     browserApp: BrowserApp;
   }
 }

@@ -7,7 +7,7 @@ import { PHONE_VIDEOS } from "../scenarioVideos";
 type Context = Parameters<Scenario>[0];
 
 async function openConfigure(
-  { launch, run, navigate }: Context,
+  { launch, run, press }: Context,
   options: Parameters<Context["launch"]>[0] = {},
   settings?: Partial<CompressionSettings>,
 ) {
@@ -15,7 +15,7 @@ async function openConfigure(
   if (settings) {
     await run((app, settings) => app.applySettings(settings), settings);
   }
-  await navigate("Configure");
+  await press("home.actions.configure");
 }
 
 async function fillField(
@@ -112,7 +112,7 @@ export const configure: Record<string, Scenario> = {
   async customPresets(context) {
     await context.launch({ isPro: true, videos: PHONE_VIDEOS });
     await addCustomPresets(context);
-    await context.navigate("Configure");
+    await context.press("home.actions.configure");
   },
 
   async emptyList(context) {

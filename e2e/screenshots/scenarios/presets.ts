@@ -1,21 +1,28 @@
 import type { Scenario } from "../createScenarioContext";
 import { addCustomPresets, PRESET_NAME } from "../scenarioPresets";
 
+const openPresets: Scenario = async ({ press }) => {
+  await press("home.openSettings");
+  await press("presets.title");
+};
+
+const openEmptyList: Scenario = async (context) => {
+  await context.launch({ isPro: true });
+  await openPresets(context);
+};
+
 const openList: Scenario = async (context) => {
   await context.launch({ isPro: true });
   await addCustomPresets(context);
-  await context.navigate("Presets");
+  await openPresets(context);
 };
 
 export const presets: Record<string, Scenario> = {
-  async empty({ launch, navigate }) {
-    await launch({ isPro: true });
-    await navigate("Presets");
-  },
+  empty: openEmptyList,
 
-  async emptyFree({ launch, navigate }) {
-    await launch();
-    await navigate("Presets");
+  async emptyFree(context) {
+    await openEmptyList(context);
+    await context.run((app) => app.services.billing.revoke());
   },
 
   list: openList,

@@ -5,13 +5,13 @@ function createSettingsScenario(
   permission: NotificationPermission,
   isPro = false,
 ): Scenario {
-  return async ({ launch, navigate, run }) => {
+  return async ({ launch, press, run }) => {
     await launch({ isPro });
     await run((app, permission) => {
       app.services.notifications.permission = permission;
       return app.runtime.notifications.refreshPermission();
     }, permission);
-    await navigate("Settings");
+    await press("home.openSettings");
   };
 }
 

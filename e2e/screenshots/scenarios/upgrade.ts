@@ -3,10 +3,10 @@ import type { Scenario } from "../createScenarioContext";
 
 /** Opens Upgrade while the store answers in `mode`. */
 function createPriceScenario(mode: BillingMode): Scenario {
-  return async ({ launch, navigate, run }) => {
+  return async ({ launch, press, run }) => {
     await launch();
     await run((app, mode) => (app.services.billing.mode = mode), mode);
-    await navigate("Upgrade");
+    await press("common.goPro");
   };
 }
 
@@ -37,8 +37,9 @@ export const upgrade: Record<string, Scenario> = {
     await context.press("upgrade.restore");
   },
 
-  async alreadyPro({ launch, navigate }) {
+  async alreadyPro({ launch, press }) {
     await launch({ isPro: true });
-    await navigate("Upgrade");
+    await press("home.openSettings");
+    await press("upgrade.title");
   },
 };

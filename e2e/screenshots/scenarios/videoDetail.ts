@@ -26,10 +26,10 @@ function createDetailScenario({
   settings = {},
   stage,
 }: DetailOptions): Scenario {
-  return async ({ launch, openVideoDetail, run }) => {
+  return async ({ launch, pressRow, run }) => {
     await launch({ isPro: true, videos: [{ name: NAME, metadata: source }] });
     await run((app, settings) => app.applySettings(settings), settings);
-    await openVideoDetail(NAME);
+    await pressRow(NAME);
     if (stage !== "ready") {
       await run((app) => app.startBatch());
     }
@@ -52,9 +52,9 @@ function createSaveScenario(failureCode: SaveErrorCode | null): Scenario {
   };
 }
 
-const reopenDetail: Scenario = async ({ run, openVideoDetail }) => {
-  await run((app) => app.goBack());
-  await openVideoDetail(NAME);
+const reopenDetail: Scenario = async ({ press, pressRow }) => {
+  await press("common.back");
+  await pressRow(NAME);
 };
 
 export const videoDetail: Record<string, Scenario> = {

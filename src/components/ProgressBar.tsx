@@ -1,5 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import Animated, {
+  Easing,
   ReduceMotion,
   useAnimatedStyle,
   withTiming,
@@ -10,7 +11,12 @@ import { useAppTheme } from "../theme/themes";
 import { GradientFill } from "./GradientFill";
 
 const HEIGHT = 6;
-const TIMING = { duration: 300, reduceMotion: ReduceMotion.System };
+const TIMING = {
+  duration: 300,
+  // Each progress event restarts the animation, so an ease-in would hold the bar back.
+  easing: Easing.out(Easing.cubic),
+  reduceMotion: ReduceMotion.System,
+};
 
 interface ProgressBarProps {
   /** 0 to 1. In a recycled list row, set `key` so that it does not ease from another video's value. */

@@ -4,6 +4,7 @@ import type { VideoProgress } from "../types/video";
 export interface RunProgress {
   totalCount: number;
   doneCount: number;
+  savedBytes: number;
   /** 0 to 1, weighted by each video's length and frame size. */
   fraction: number;
   etaSec: number | null;
@@ -18,7 +19,13 @@ export interface ProgressState {
 
 export const INITIAL_PROGRESS_STATE: ProgressState = {
   progressByVideoId: {},
-  runProgress: { totalCount: 0, doneCount: 0, fraction: 0, etaSec: null },
+  runProgress: {
+    totalCount: 0,
+    doneCount: 0,
+    savedBytes: 0,
+    fraction: 0,
+    etaSec: null,
+  },
 };
 
 export function createProgressStore() {

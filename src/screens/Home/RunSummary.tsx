@@ -2,7 +2,7 @@ import { AppText } from "../../components/AppText";
 import { OutlinedCard } from "../../components/OutlinedCard";
 import { ProgressBar } from "../../components/ProgressBar";
 import { SectionLabel } from "../../components/SectionLabel";
-import { useDevice, useProgress, useSummary } from "../../hooks/useStores";
+import { useDevice, useProgress } from "../../hooks/useStores";
 import { useTranslator } from "../../hooks/useTranslator";
 import type { DeviceState } from "../../store/deviceStore";
 import { SummaryLine } from "./SummaryLine";
@@ -21,10 +21,9 @@ function selectHintKey({
 export function RunSummary() {
   const { translate, formatBytes, formatPercent, formatRemainingTime } =
     useTranslator();
-  const { doneCount, totalCount, fraction, etaSec } = useProgress(
+  const { doneCount, totalCount, savedBytes, fraction, etaSec } = useProgress(
     (state) => state.runProgress,
   );
-  const savedBytes = useSummary((state) => state.summary.savedBytes);
   const hintKey = useDevice(selectHintKey);
 
   return (

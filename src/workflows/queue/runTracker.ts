@@ -4,6 +4,7 @@ import {
   updateTimeEstimate,
   type TimeEstimate,
 } from "../../domain/remainingTime";
+import { getSavedBytes } from "../../domain/savings";
 import { INITIAL_PROGRESS_STATE } from "../../store/progressStore";
 import type { EncodingProgress } from "../../types/encoding";
 import type { VideoItem, VideoProgress } from "../../types/video";
@@ -17,6 +18,7 @@ interface VideoWork {
   /** Fractional during a pass. */
   completedPassCount: number;
   isDone: boolean;
+  savedBytes: number;
 }
 
 function getPassCost({ metadata, settings }: VideoItem): number {
@@ -31,7 +33,12 @@ function getPassCost({ metadata, settings }: VideoItem): number {
 export function createRunTracker({ stores }: WorkflowContext) {
   const workByVideoId = new Map<string, VideoWork>();
   const activePasses = new Map<string, VideoProgress & TimeEstimate>();
-  const totals = { expectedCost: 0, completedCost: 0, doneCount: 0 };
+  const totals = {
+    expectedCost: 0,
+    completedCost: 0,
+    doneCount: 0,
+    savedBytes: 0,
+  };
   let runEstimate = startTimeEstimate(Date.now());
   stores.progress.setState(INITIAL_PROGRESS_STATE);
 
@@ -39,6 +46,7 @@ export function createRunTracker({ stores }: WorkflowContext) {
     totals.expectedCost += sign * work.passCost * work.expectedPassCount;
     totals.completedCost += sign * work.passCost * work.completedPassCount;
     totals.doneCount += sign * Number(work.isDone);
+    totals.savedBytes += sign * work.savedBytes;
   }
 
   function setWork(videoId: string, work: VideoWork) {
@@ -62,6 +70,7 @@ export function createRunTracker({ stores }: WorkflowContext) {
       runProgress: {
         totalCount: workByVideoId.size,
         doneCount: totals.doneCount,
+        savedBytes: totals.savedBytes,
         fraction,
         etaSec: runEstimate.etaSec,
       },
@@ -82,6 +91,7 @@ export function createRunTracker({ stores }: WorkflowContext) {
           expectedPassCount: settings?.twoPass ? 2 : 1,
           completedPassCount: 0,
           isDone: false,
+          savedBytes: 0,
         });
       }
       publishProgress();
@@ -113,6 +123,7 @@ export function createRunTracker({ stores }: WorkflowContext) {
       if (!work) {
         return;
       }
+      const video = stores.videos.getState().getVideo(videoId);
       const passCount = isDone
         ? Math.max(1, Math.ceil(work.completedPassCount))
         : work.completedPassCount;
@@ -122,6 +133,7 @@ export function createRunTracker({ stores }: WorkflowContext) {
         expectedPassCount: passCount,
         completedPassCount: passCount,
         isDone,
+        savedBytes: isDone && video ? getSavedBytes(video) : 0,
       });
       publishProgress();
     },

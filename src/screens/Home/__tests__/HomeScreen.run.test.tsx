@@ -113,6 +113,17 @@ describe("progress", () => {
     expect(getSummary()).toHaveTextContent(/1 of 2 done.*80 MB saved so far/);
   });
 
+  it("leaves an earlier run's saving out of the summary", async () => {
+    const app = await renderRunningBatch(1);
+    await app.completeAllJobs();
+    await pressButton("Close");
+    await app.importVideos(["beach.mp4"]);
+
+    await pressButton("Compress");
+
+    expect(getSummary()).not.toHaveTextContent(/saved so far/);
+  });
+
   it("renders only the video's own row and the summary again", async () => {
     const app = await renderRunningBatch(6, { isPro: true });
     await reportProgress(app, "clip-1.mp4", 0.1);

@@ -6,6 +6,7 @@ import { getSavedBytes } from "./savings";
 import {
   hasUnsavedOutput,
   isOutdated,
+  isOutputLost,
   isPending,
   isResumable,
   isRetryable,
@@ -23,9 +24,13 @@ export const EMPTY_BATCH_SUMMARY = {
   outdatedCount: 0,
   retryableCount: 0,
   resumableCount: 0,
+  /** Without lost outputs, which "Save all" can only report. */
   savableCount: 0,
+  /** Done and unsaved, but left out by "Save all". */
+  skippedCount: 0,
   unsavedCount: 0,
-  savedToPhotosCount: 0,
+  /** In Photos and smaller, so that deleting the original frees space. */
+  replaceableCount: 0,
   /** Before and after, for the videos that the current settings can compress. */
   plannedSourceBytes: 0,
   estimatedBytes: 0,
@@ -58,6 +63,8 @@ export function summarizeVideo(
   capabilities: EncoderCapabilities,
 ): BatchSummary {
   const isDone = video.state === "done";
+  const isSaved = isDone && video.output?.isSaved === true;
+  const savedBytes = isDone ? getSavedBytes(video) : 0;
   const sourceBytes = video.metadata?.sizeBytes ?? 0;
   const outputBytes = getExpectedOutputBytes(video, settings, capabilities);
 
@@ -71,13 +78,14 @@ export function summarizeVideo(
     outdatedCount: Number(isOutdated(video, settings)),
     retryableCount: Number(isRetryable(video)),
     resumableCount: Number(isResumable(video)),
-    savableCount: Number(isSavable(video)),
+    savableCount: Number(isSavable(video) && !isOutputLost(video)),
+    skippedCount: Number(isDone && !isSaved && !isSavable(video)),
     unsavedCount: Number(hasUnsavedOutput(video)),
-    savedToPhotosCount: Number(isDone && video.output?.isSaved === true),
+    replaceableCount: Number(isSaved && savedBytes > 0),
     plannedSourceBytes: outputBytes === undefined ? 0 : sourceBytes,
     estimatedBytes: outputBytes ?? 0,
     doneSourceBytes: isDone ? sourceBytes : 0,
-    savedBytes: isDone ? getSavedBytes(video) : 0,
+    savedBytes,
   };
 }
 

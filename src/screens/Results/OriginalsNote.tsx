@@ -9,8 +9,8 @@ import { SPACING } from "../../theme/tokens";
 
 export function OriginalsNote() {
   const { translate } = useTranslator();
-  const savedCount = useSummary(({ summary }) =>
-    summary.savedBytes > 0 ? summary.savedToPhotosCount : 0,
+  const replaceableCount = useSummary(
+    (state) => state.summary.replaceableCount,
   );
 
   return (
@@ -21,9 +21,9 @@ export function OriginalsNote() {
           {translate("results.originalsUntouched")}
         </AppText>
       </View>
-      {savedCount > 0 && (
+      {replaceableCount > 0 && (
         <AppText variant="caption" color="textSecondary" isCentered>
-          {translate("results.deleteOriginals", { count: savedCount })}
+          {translate("results.deleteOriginals", { count: replaceableCount })}
         </AppText>
       )}
     </View>

@@ -12,10 +12,7 @@ import { SavingsFigure } from "./SavingsFigure";
 export function ResultsOverview() {
   const { translate } = useTranslator();
   const report = useSave((state) => state.saveAllReport);
-  const skippedCount = useSummary(
-    ({ summary }) =>
-      summary.doneCount - summary.savedToPhotosCount - summary.savableCount,
-  );
+  const skippedCount = useSummary((state) => state.summary.skippedCount);
 
   return (
     <View style={styles.overview}>

@@ -133,6 +133,17 @@ describe("Save all", () => {
     );
   });
 
+  it("is not offered again when the only unsaved output is lost", async () => {
+    const app = await renderResults([20e6, 20e6]);
+    const { path } = app.getVideo("clip-2.mp4").output;
+    await app.services.fileStore.deletePath(path);
+
+    await pressSaveAll();
+
+    expect(screen.queryByText("Save all to Photos")).toBeNull();
+    expect(screen.getByText("Retry failed")).toBeOnTheScreen();
+  });
+
   it("lists many failures a page at a time", async () => {
     const app = await renderResults(Array(12).fill(20e6));
     app.services.photoLibrary.failureCode = "not_enough_storage";
@@ -167,6 +178,17 @@ describe("the note on originals", () => {
 
     expect(screen.getByText("Your originals are untouched.")).toBeTruthy();
     expect(screen.queryByText(/delete/)).toBeNull();
+  });
+
+  it("does not count a saved output that is larger than its original", async () => {
+    const app = await renderResults([20e6, 120e6]);
+    await pressSaveAll();
+
+    await actAndFlush(() =>
+      app.runtime.outputs.saveVideo(app.getVideo("clip-2.mp4").id),
+    );
+
+    expect(screen.getByText(/original of the 1 video/)).toBeOnTheScreen();
   });
 
   it("mentions deleting only for the saved videos", async () => {

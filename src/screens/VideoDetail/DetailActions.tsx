@@ -1,5 +1,6 @@
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import Trash from "lucide-react-native/icons/trash";
 import Zap from "lucide-react-native/icons/zap";
 
 import { ActionButton } from "../../components/ActionButton";
@@ -32,13 +33,18 @@ interface DetailActionsProps {
 
 export function DetailActions({ video }: DetailActionsProps) {
   const navigation = useAppNavigation();
-  const { queue, services } = useRuntime();
+  const { list, queue, services } = useRuntime();
   const { translate } = useTranslator();
   const isRunning = useBatch((state) => state.batch.state === "running");
 
   function handleCompress() {
     services.device.playHaptic("impact");
     queue.retryVideo(video.id).catch(services.logError);
+  }
+
+  function handleRemove() {
+    navigation.goBack();
+    list.removeVideo(video.id).catch(services.logError);
   }
 
   if (isInQueue(video)) {
@@ -49,6 +55,14 @@ export function DetailActions({ video }: DetailActionsProps) {
   }
   return (
     <ButtonRow>
+      {video.state === "failed" && video.metadata === null && (
+        <ActionButton
+          variant="danger"
+          icon={Trash}
+          label={translate("home.row.remove")}
+          onPress={handleRemove}
+        />
+      )}
       {video.metadata && (
         <ActionButton
           variant="secondary"

@@ -85,6 +85,15 @@ describe("before compression", () => {
     expect(screen.getByText("Unreadable file")).toBeOnTheScreen();
     expect(screen.queryByTestId("video-view")).toBeNull();
   });
+
+  it("removes an unreadable file and returns to the list", async () => {
+    const app = await renderDetail({ source: null });
+
+    await pressButton("Remove");
+
+    expect(app.getStates()).toEqual([]);
+    expect(app.getRouteName()).toBe("Home");
+  });
 });
 
 describe("during compression", () => {

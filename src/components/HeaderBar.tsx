@@ -17,7 +17,13 @@ interface HeaderBarProps {
   leading?: "back" | "close";
   /** Replaces the default, which leaves the screen. */
   onLeadingPress?: () => void;
-  action?: { label: string; onPress: () => void; isDisabled?: boolean };
+  action?: {
+    label: string;
+    onPress: () => void;
+    isDisabled?: boolean;
+    badge?: ReactNode;
+    accessibilityHint?: string;
+  };
   /** Content other than a text action, such as a state chip. */
   trailing?: ReactNode;
 }

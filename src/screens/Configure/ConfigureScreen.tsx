@@ -7,6 +7,7 @@ import { EmptyState } from "../../components/EmptyState";
 import { HeaderBar } from "../../components/HeaderBar";
 import { IconTile } from "../../components/IconTile";
 import { PresetNameDialog } from "../../components/PresetNameDialog";
+import { ProBadge } from "../../components/ProBadge";
 import { ScreenFrame } from "../../components/ScreenFrame";
 import type { ScreenProps } from "../../hooks/useAppNavigation";
 import { useSettingsDetails } from "../../hooks/useSettingsDescription";
@@ -29,7 +30,7 @@ export function ConfigureScreen(props: ScreenProps<"Configure">) {
   const { translate } = useTranslator();
   const { height, fontScale } = useWindowDimensions();
   const screen = useConfigureScreen(props);
-  const { controller, settings, isRunning } = screen;
+  const { controller, settings, isPro, isRunning } = screen;
   const details = useSettingsDetails(settings);
   const [isAdvancedExpanded, setIsAdvancedExpanded] = useState(false);
   const {
@@ -75,6 +76,10 @@ export function ConfigureScreen(props: ScreenProps<"Configure">) {
           title={translate("configure.title")}
           action={{
             label: translate("presets.title"),
+            badge: !isPro && <ProBadge />,
+            accessibilityHint: isPro
+              ? undefined
+              : translate("common.requiresPro"),
             onPress: screen.openPresets,
           }}
         />

@@ -3,6 +3,7 @@ import { ToneBanner } from "../../components/ToneBanner";
 import { isTargetUnreachable } from "../../domain/batchEstimate";
 import { formatTypedNumber } from "../../domain/typedNumber";
 import { useTranslator } from "../../hooks/useTranslator";
+import { shortenFileName } from "../../utils/shortenFileName";
 import { formatShortList } from "./formatShortList";
 import type { FormController } from "./useSettingsDraft";
 
@@ -22,7 +23,7 @@ export function TargetSizeBanner({ controller }: TargetSizeBannerProps) {
         title={translate("configure.problems.targetTooSmall")}
         message={translate("configure.problems.targetTooSmallMessage", {
           count: names.length,
-          names: formatShortList(names, String, translate),
+          names: formatShortList(names, shortenFileName, translate),
           minimum,
         })}
       >

@@ -4,6 +4,7 @@ import { FieldMessage } from "../../components/FieldMessage";
 import { ToneBanner } from "../../components/ToneBanner";
 import { useIsPro } from "../../hooks/useStores";
 import { useTranslator } from "../../hooks/useTranslator";
+import { shortenFileName } from "../../utils/shortenFileName";
 import { formatShortList } from "./formatShortList";
 import { FormCard } from "./FormCard";
 import { FormGroup } from "./FormGroup";
@@ -33,7 +34,7 @@ export const TrimCard = memo(function TrimCard({ controller }: TrimCardProps) {
             title={translate("configure.problems.outsideTrim")}
             message={translate("configure.problems.outsideTrimMessage", {
               count: names.length,
-              names: formatShortList(names, String, translate),
+              names: formatShortList(names, shortenFileName, translate),
             })}
           />
         ) : (

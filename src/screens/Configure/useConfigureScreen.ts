@@ -53,6 +53,7 @@ export function useConfigureScreen({
     color,
     settings,
     previewVideo,
+    isPro,
     isRunning,
     canApply: areFieldsValid && !isTargetUnreachable(controller.estimate),
     canSavePreset: areFieldsValid || !isPro,
@@ -71,7 +72,7 @@ export function useConfigureScreen({
 
     openPresets() {
       Keyboard.dismiss();
-      navigation.navigate("Presets");
+      navigation.navigate(isPro ? "Presets" : "Upgrade");
     },
 
     requestPresetName() {

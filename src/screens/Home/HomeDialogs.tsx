@@ -2,6 +2,7 @@ import { AccessDeniedDialog } from "../../components/AccessDeniedDialog";
 import { ClearListDialog } from "../../components/ClearListDialog";
 import { ConfirmationDialog } from "../../components/ConfirmationDialog";
 import { useTranslator } from "../../hooks/useTranslator";
+import { shortenFileName } from "../../utils/shortenFileName";
 import { AddMenu } from "./AddMenu";
 import { FullListDialog } from "./FullListDialog";
 import type { useHome } from "./useHome";
@@ -48,7 +49,7 @@ export function HomeDialogs({ home }: HomeDialogsProps) {
         isVisible={openDialog === "remove"}
         title={translate("home.removeDialog.title")}
         message={translate("home.removeDialog.message", {
-          name: videoToRemove?.name ?? "",
+          name: shortenFileName(videoToRemove?.name ?? ""),
         })}
         confirmLabel={translate("home.removeDialog.confirm")}
         isDestructive

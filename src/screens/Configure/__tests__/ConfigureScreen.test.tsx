@@ -239,6 +239,14 @@ describe("a target that is too small", () => {
     expect(getButton("Apply")).toBeDisabled();
   });
 
+  it("truncates a long file name in the middle", async () => {
+    await renderConfigure({ videos: [`${"🎉".repeat(200)}.mp4`] });
+
+    await fillTargetSize("1");
+
+    expect(screen.getByText(/^🎉{24}…🎉{11}\.mp4 needs/u)).toBeOnTheScreen();
+  });
+
   it("allows Apply when one video fits", async () => {
     await renderConfigure({
       videos: ["long.mp4", { name: "short.mp4", metadata: { durationSec: 5 } }],

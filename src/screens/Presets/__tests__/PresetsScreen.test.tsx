@@ -182,6 +182,15 @@ describe("without Pro", () => {
     expect(app.getRouteName()).toBe("Upgrade");
   });
 
+  it("Configure's link to the list opens Upgrade", async () => {
+    const app = await renderApp();
+    await app.navigate("Configure");
+
+    await pressButton("My presets");
+
+    expect(app.getRouteName()).toBe("Upgrade");
+  });
+
   it("the empty list offers Pro", async () => {
     const app = await renderApp();
 

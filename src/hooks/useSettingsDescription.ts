@@ -1,3 +1,4 @@
+import { getCodecName } from "../domain/codecName";
 import { createColorMatrix } from "../domain/colorMatrix";
 import { getOutputCodec } from "../domain/encodingPlan";
 import { getCustomFrameLimit } from "../domain/frameSize";
@@ -40,7 +41,7 @@ export function useSettingsDetails(settings: CompressionSettings): string {
   const { targetSizeMB, bitrateKbps, trimStart, trimEnd, rotation } = settings;
 
   return [
-    translate(`presets.codecs.${getOutputCodec(settings, capabilities)}`),
+    getCodecName(getOutputCodec(settings, capabilities)),
     describeResolution(settings, translator),
     targetSizeMB !== null &&
       translate("presets.summary.targetSize", {

@@ -1,6 +1,6 @@
 import type { PluralCategory } from "make-plural";
 
-import type { en } from "./en";
+import type { en } from "./catalogs/en";
 
 /** An object with an `other` key is one message with plural forms. */
 interface PluralMessage {

@@ -2,7 +2,14 @@ import * as pluralRules from "make-plural";
 
 import type { Language } from "../types/preferences";
 import type { Catalog } from "./catalog";
-import { en } from "./en";
+import { en } from "./catalogs/en";
+import { es } from "./catalogs/es";
+import { fr } from "./catalogs/fr";
+import { it } from "./catalogs/it";
+import { ja } from "./catalogs/ja";
+import { ro } from "./catalogs/ro";
+import { zhHans } from "./catalogs/zh-Hans";
+import { zhHant } from "./catalogs/zh-Hant";
 
 interface Locale {
   catalog: Catalog;
@@ -11,11 +18,11 @@ interface Locale {
 
 export const LOCALES: Record<Language, Locale> = {
   en: { catalog: en, getPluralCategory: pluralRules.en },
-  "zh-Hans": { catalog: en, getPluralCategory: pluralRules.zh },
-  "zh-Hant": { catalog: en, getPluralCategory: pluralRules.zh },
-  ro: { catalog: en, getPluralCategory: pluralRules.ro },
-  ja: { catalog: en, getPluralCategory: pluralRules.ja },
-  es: { catalog: en, getPluralCategory: pluralRules.es },
-  fr: { catalog: en, getPluralCategory: pluralRules.fr },
-  it: { catalog: en, getPluralCategory: pluralRules.it },
+  "zh-Hans": { catalog: zhHans, getPluralCategory: pluralRules.zh },
+  "zh-Hant": { catalog: zhHant, getPluralCategory: pluralRules.zh },
+  ro: { catalog: ro, getPluralCategory: pluralRules.ro },
+  ja: { catalog: ja, getPluralCategory: pluralRules.ja },
+  es: { catalog: es, getPluralCategory: pluralRules.es },
+  fr: { catalog: fr, getPluralCategory: pluralRules.fr },
+  it: { catalog: it, getPluralCategory: pluralRules.it },
 };

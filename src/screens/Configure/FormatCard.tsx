@@ -2,6 +2,7 @@ import Info from "lucide-react-native/icons/info";
 import { memo } from "react";
 
 import { FieldMessage } from "../../components/FieldMessage";
+import { getCodecName } from "../../domain/codecName";
 import { getOutputCodec } from "../../domain/encodingPlan";
 import { useDevice } from "../../hooks/useStores";
 import { useTranslator } from "../../hooks/useTranslator";
@@ -39,7 +40,7 @@ export const FormatCard = memo(function FormatCard({
           accessibilityLabel={translate("configure.codec.label")}
           values={CODECS}
           selectedValue={getOutputCodec(settings, capabilities)}
-          getLabel={(codec) => translate(`presets.codecs.${codec}`)}
+          getLabel={getCodecName}
           isValueDisabled={(codec) =>
             codec === "hevc" && !capabilities.canEncodeHevc
           }

@@ -9,6 +9,7 @@ import Send from "lucide-react-native/icons/send";
 import { memo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { getCodecName } from "../../domain/codecName";
 import { getOutputCodec } from "../../domain/encodingPlan";
 import { BUILT_IN_PRESET_IDS, getPresetSettings } from "../../domain/presets";
 import { useDevice, useIsPro, usePresets } from "../../hooks/useStores";
@@ -53,7 +54,7 @@ export const PresetPicker = memo(function PresetPicker({
     const codec = getOutputCodec(settings, capabilities);
     return translate(`presets.descriptions.${id}`, {
       size: translate("units.megabytes", { value: settings.targetSizeMB ?? 0 }),
-      codec: translate(`presets.codecs.${codec}`),
+      codec: getCodecName(codec),
     });
   }
 

@@ -245,7 +245,7 @@ export const fr: Catalog<"one"> = {
     compress: "Compresser",
     compressAgain: "Recompresser",
     share: "Partager",
-    save: "Enregistrer",
+    save: "Enregistrer dans Photos",
     saving: "Enregistrement…",
     saved: "Enregistrée dans Photos",
     saveFailed: "Non enregistrée",
@@ -358,7 +358,7 @@ export const fr: Catalog<"one"> = {
     fullList: {
       title: "Votre liste est pleine",
       message:
-        "La version gratuite accepte %{limit} vidéos. Retirez-en une, créez un nouveau lot ou passez à Pro pour lever la limite.",
+        "La version gratuite accepte %{limit} vidéos. Retirez des vidéos, créez un nouveau lot ou passez à Pro pour lever la limite.",
       messageWhileRunning:
         "La version gratuite accepte %{limit} vidéos. Attendez la fin de ce lot ou passez à Pro pour lever la limite.",
       newBatch: "Nouveau lot",
@@ -458,6 +458,12 @@ export const fr: Catalog<"one"> = {
       one: "%{count} vidéo est de nouveau disponible",
       other: "%{count} vidéos sont de nouveau disponibles",
     },
+    stillUnreadable: {
+      one: "%{count} vidéo reste illisible",
+      other: "%{count} vidéos restent illisibles",
+    },
+    proRevoked:
+      "Pro n’est plus actif. Les vidéos sont désormais compressées sans découpe ni autres réglages Pro.",
     runLimited: "La version gratuite compresse %{limit} vidéos par lot.",
     shareFailed: {
       output_missing:
@@ -588,6 +594,8 @@ export const fr: Catalog<"one"> = {
       other:
         "Pour libérer l’espace, supprimez les originaux des %{count} vidéos enregistrées dans Photos.",
     },
+    keepTrimmedOriginals:
+      "Une copie découpée ne contient qu’une partie de la vidéo. Gardez l’original pour conserver le reste.",
     retryFailed: "Relancer les échecs",
     backToList: "Retour à la liste",
   },
@@ -612,7 +620,7 @@ export const fr: Catalog<"one"> = {
       undetermined: "Touchez pour recevoir une alerte à la fin d’un lot",
     },
     storage: "Stockage",
-    deleteOutputs: "Supprimer les copies enregistrées",
+    deleteOutputs: "Supprimer les copies après l’enregistrement",
     deleteOutputsDescription:
       "Supprime la copie de l’app une fois la vidéo dans Photos",
     about: "À propos",

@@ -6,17 +6,15 @@ import { Divider } from "react-native-paper";
 
 import { AppIcon } from "../../components/AppIcon";
 import { AppText } from "../../components/AppText";
-import { FieldMessage } from "../../components/FieldMessage";
 import { SwitchRow } from "../../components/SwitchRow";
-import { FRAME_RATE_OPTIONS } from "../../domain/settingsSchema";
 import { useTranslator } from "../../hooks/useTranslator";
 import { PRESSED_OPACITY, SPACING } from "../../theme/tokens";
 import { AudioGroup } from "./AudioGroup";
 import { FileSizeGroup } from "./FileSizeGroup";
 import { FormCard } from "./FormCard";
 import { FormGroup } from "./FormGroup";
+import { FrameRateGroup } from "./FrameRateGroup";
 import { NumberFieldMessage } from "./NumberFieldMessage";
-import { SegmentedControl } from "./SegmentedControl";
 import { TargetSizeBanner } from "./TargetSizeBanner";
 import type { FormController } from "./useSettingsDraft";
 
@@ -31,7 +29,7 @@ export const AdvancedCard = memo(function AdvancedCard({
   isExpanded,
   onExpandedChange,
 }: AdvancedCardProps) {
-  const { translate, formatNumber } = useTranslator();
+  const { translate } = useTranslator();
   const { options, focusedField, changeOptions } = controller;
 
   function handleToggle() {
@@ -71,22 +69,14 @@ export const AdvancedCard = memo(function AdvancedCard({
         <>
           <FileSizeGroup controller={controller} />
           <Divider />
-          <FormGroup label={translate("configure.frameRate.label")}>
-            <SegmentedControl
-              accessibilityLabel={translate("configure.frameRate.label")}
-              values={[null, ...FRAME_RATE_OPTIONS]}
-              selectedValue={options.fps}
-              getLabel={(fps) =>
-                fps === null
-                  ? translate("configure.original")
-                  : formatNumber(fps)
-              }
-              onChange={(fps) => changeOptions({ fps })}
-            />
-            <FieldMessage message={translate("configure.frameRate.hint")} />
-          </FormGroup>
+          <FrameRateGroup fps={options.fps} onChange={changeOptions} />
           <Divider />
-          <AudioGroup controller={controller} />
+          <AudioGroup
+            removeAudio={options.removeAudio}
+            audioKbps={options.audioKbps}
+            sampleRateHz={controller.settings.sampleRateHz}
+            onChange={changeOptions}
+          />
           <Divider />
           <FormGroup label={translate("configure.privacy.label")}>
             <SwitchRow

@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import { SwitchRow } from "../../components/SwitchRow";
 import {
   SAMPLE_RATE_OPTIONS,
@@ -13,32 +15,39 @@ import type { FormController } from "./useSettingsDraft";
 const AUDIO_STEP_KBPS = 16;
 
 interface AudioGroupProps {
-  controller: FormController;
+  removeAudio: boolean;
+  audioKbps: number;
+  sampleRateHz: number | null;
+  onChange: FormController["changeOptions"];
 }
 
-export function AudioGroup({ controller }: AudioGroupProps) {
+export const AudioGroup = memo(function AudioGroup({
+  removeAudio,
+  audioKbps,
+  sampleRateHz,
+  onChange,
+}: AudioGroupProps) {
   const { translate } = useTranslator();
   const isPro = useIsPro();
-  const { options, changeOptions } = controller;
 
   return (
     <FormGroup label={translate("configure.audio.label")}>
       <SwitchRow
         label={translate("configure.audio.remove")}
-        isOn={options.removeAudio}
-        onChange={(removeAudio) => changeOptions({ removeAudio })}
+        isOn={removeAudio}
+        onChange={(isOn) => onChange({ removeAudio: isOn })}
       />
-      {!options.removeAudio && (
+      {!removeAudio && (
         <>
           <SliderRow
             label={translate("configure.audio.bitrate")}
-            value={options.audioKbps}
+            value={audioKbps}
             valueText={translate("configure.kbps", {
-              value: options.audioKbps,
+              value: audioKbps,
             })}
             range={SETTING_RANGES.audioKbps}
             step={AUDIO_STEP_KBPS}
-            onChange={(audioKbps) => changeOptions({ audioKbps })}
+            onChange={(value) => onChange({ audioKbps: value })}
           />
           <FormGroup
             label={translate("configure.audio.sampleRate")}
@@ -47,7 +56,7 @@ export function AudioGroup({ controller }: AudioGroupProps) {
             <SegmentedControl
               accessibilityLabel={translate("configure.audio.sampleRate")}
               values={[null, ...SAMPLE_RATE_OPTIONS]}
-              selectedValue={controller.settings.sampleRateHz}
+              selectedValue={sampleRateHz}
               getLabel={(rateHz) =>
                 rateHz === null
                   ? translate("configure.original")
@@ -55,11 +64,11 @@ export function AudioGroup({ controller }: AudioGroupProps) {
                       value: rateHz / 1000,
                     })
               }
-              onChange={(sampleRateHz) => changeOptions({ sampleRateHz })}
+              onChange={(value) => onChange({ sampleRateHz: value })}
             />
           </FormGroup>
         </>
       )}
     </FormGroup>
   );
-}
+});

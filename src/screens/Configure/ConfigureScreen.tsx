@@ -4,10 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ConfirmationDialog } from "../../components/ConfirmationDialog";
 import { EmptyState } from "../../components/EmptyState";
-import { HeaderBar } from "../../components/HeaderBar";
 import { IconTile } from "../../components/IconTile";
 import { PresetNameDialog } from "../../components/PresetNameDialog";
-import { ProBadge } from "../../components/ProBadge";
 import { ScreenFrame } from "../../components/ScreenFrame";
 import type { ScreenProps } from "../../hooks/useAppNavigation";
 import { useSettingsDetails } from "../../hooks/useSettingsDescription";
@@ -15,6 +13,7 @@ import { useTranslator } from "../../hooks/useTranslator";
 import { SPACING } from "../../theme/tokens";
 import { AdvancedCard } from "./AdvancedCard";
 import { ConfigureButtons } from "./ConfigureButtons";
+import { ConfigureHeader } from "./ConfigureHeader";
 import { EstimateSummary } from "./EstimateSummary";
 import { FormatCard } from "./FormatCard";
 import { PictureCard } from "./PictureCard";
@@ -30,7 +29,7 @@ export function ConfigureScreen(props: ScreenProps<"Configure">) {
   const { translate } = useTranslator();
   const { height, fontScale } = useWindowDimensions();
   const screen = useConfigureScreen(props);
-  const { controller, settings, isPro, isRunning } = screen;
+  const { controller, settings, isRunning } = screen;
   const details = useSettingsDetails(settings);
   const [isAdvancedExpanded, setIsAdvancedExpanded] = useState(false);
   const {
@@ -70,20 +69,7 @@ export function ConfigureScreen(props: ScreenProps<"Configure">) {
   return (
     <ScreenFrame
       scrollRef={scrollRef}
-      header={
-        <HeaderBar
-          leading="close"
-          title={translate("configure.title")}
-          action={{
-            label: translate("presets.title"),
-            badge: !isPro && <ProBadge />,
-            accessibilityHint: isPro
-              ? undefined
-              : translate("common.requiresPro"),
-            onPress: screen.openPresets,
-          }}
-        />
-      }
+      header={<ConfigureHeader />}
       footer={!isRunning && footer}
     >
       {isRunning ? (
@@ -112,9 +98,10 @@ export function ConfigureScreen(props: ScreenProps<"Configure">) {
             <TrimCard controller={controller} />
           </View>
           <PictureCard
-            controller={controller}
-            color={screen.color}
+            {...screen.color}
+            rotation={controller.settings.rotation}
             previewVideo={screen.previewVideo}
+            onOptionsChange={controller.changeOptions}
             onColorChange={screen.changeColor}
           />
         </View>

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { ActionButton } from "../../components/ActionButton";
@@ -8,6 +9,7 @@ import { ROTATION_OPTIONS, SETTING_RANGES } from "../../domain/settingsSchema";
 import { useIsPro } from "../../hooks/useStores";
 import { useTranslator } from "../../hooks/useTranslator";
 import { SPACING } from "../../theme/tokens";
+import type { Rotation } from "../../types/settings";
 import type { VideoItem } from "../../types/video";
 import { EditPreview } from "./EditPreview";
 import { FormCard } from "./FormCard";
@@ -19,22 +21,23 @@ import type { FormController } from "./useSettingsDraft";
 const COLOR_NAMES: ColorName[] = ["brightness", "contrast", "saturation"];
 const COLOR_STEP = 0.05;
 
-interface PictureCardProps {
-  controller: FormController;
-  color: ColorSettings;
+/** The color is passed by value, since loading a preset replaces the object. */
+interface PictureCardProps extends ColorSettings {
+  rotation: Rotation;
   previewVideo: VideoItem | undefined;
+  onOptionsChange: FormController["changeOptions"];
   onColorChange: (changes: Partial<ColorSettings>) => void;
 }
 
-export function PictureCard({
-  controller,
-  color,
+export const PictureCard = memo(function PictureCard({
+  rotation,
   previewVideo,
+  onOptionsChange,
   onColorChange,
+  ...color
 }: PictureCardProps) {
   const { translate, formatNumber } = useTranslator();
   const isPro = useIsPro();
-  const { rotation } = controller.settings;
 
   function formatColorValue(name: ColorName) {
     const sign = name === "brightness" && color[name] > 0 ? "+" : "";
@@ -55,7 +58,7 @@ export function PictureCard({
           getLabel={(value) =>
             translate("configure.rotation.degrees", { value })
           }
-          onChange={(value) => controller.changeOptions({ rotation: value })}
+          onChange={(value) => onOptionsChange({ rotation: value })}
         />
       </FormGroup>
       <FormGroup
@@ -88,7 +91,7 @@ export function PictureCard({
       </FormGroup>
     </FormCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Aligns the label, and not the button's padding, with the card's content.

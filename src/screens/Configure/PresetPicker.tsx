@@ -31,6 +31,12 @@ const PRESET_ICONS: Record<BuiltInPresetId, LucideIcon> = {
   hdArchive: Archive,
 };
 
+/** Created once, so that a selection renders only the two tiles that change. */
+const BUILT_IN_PRESETS = BUILT_IN_PRESET_IDS.map((id) => ({
+  id,
+  settings: getPresetSettings(id),
+}));
+
 /** At a font scale of 1. Narrower tiles are stacked instead. */
 const MIN_TILE_WIDTH = 150;
 
@@ -62,15 +68,16 @@ export const PresetPicker = memo(function PresetPicker({
     <>
       <FormGroup label={translate("configure.presets")}>
         <View role="radiogroup" style={styles.tiles}>
-          {BUILT_IN_PRESET_IDS.map((id) => (
+          {BUILT_IN_PRESETS.map(({ id, settings }) => (
             <PresetTile
               key={id}
               icon={PRESET_ICONS[id]}
               name={translate(`presets.names.${id}`)}
               description={describePreset(id)}
               isSelected={id === selectedId}
-              onPress={() => onSelect(getPresetSettings(id))}
-              style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+              settings={settings}
+              baseWidth={MIN_TILE_WIDTH * fontScale}
+              onSelect={onSelect}
             />
           ))}
         </View>
@@ -84,7 +91,8 @@ export const PresetPicker = memo(function PresetPicker({
                 icon={Bookmark}
                 name={name}
                 isSelected={id === selectedId}
-                onPress={() => onSelect(settings)}
+                settings={settings}
+                onSelect={onSelect}
               />
             ))}
           </View>
@@ -96,5 +104,4 @@ export const PresetPicker = memo(function PresetPicker({
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  tile: { flexGrow: 1 },
 });

@@ -1,12 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import Check from "lucide-react-native/icons/check";
-import {
-  Pressable,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native";
+import { memo } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
 
 import { AppIcon } from "../../components/AppIcon";
 import { AppText } from "../../components/AppText";
@@ -17,23 +12,27 @@ import {
   RADIUS,
   SPACING,
 } from "../../theme/tokens";
+import type { CompressionSettings } from "../../types/settings";
 
 interface PresetTileProps {
   icon: LucideIcon;
   name: string;
   description?: string;
   isSelected: boolean;
-  onPress: () => void;
-  style?: StyleProp<ViewStyle>;
+  settings: CompressionSettings;
+  /** With it, the tile grows from this width to fill its row. */
+  baseWidth?: number;
+  onSelect: (settings: CompressionSettings) => void;
 }
 
-export function PresetTile({
+export const PresetTile = memo(function PresetTile({
   icon,
   name,
   description,
   isSelected,
-  onPress,
-  style,
+  settings,
+  baseWidth,
+  onSelect,
 }: PresetTileProps) {
   const { palette } = useAppTheme();
 
@@ -43,7 +42,7 @@ export function PresetTile({
       aria-label={name}
       aria-checked={isSelected}
       accessibilityHint={description}
-      onPress={onPress}
+      onPress={() => onSelect(settings)}
       style={({ pressed }) => [
         styles.tile,
         {
@@ -53,7 +52,7 @@ export function PresetTile({
           borderColor: isSelected ? palette.primary : palette.outline,
         },
         pressed && styles.pressed,
-        style,
+        baseWidth !== undefined && { flexGrow: 1, flexBasis: baseWidth },
       ]}
     >
       <AppIcon
@@ -70,7 +69,7 @@ export function PresetTile({
       </View>
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

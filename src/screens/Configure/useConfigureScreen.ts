@@ -46,6 +46,12 @@ export function useConfigureScreen({
     [dispatch, services],
   );
 
+  const changeColor = useCallback(
+    (changes: Partial<ColorSettings>) =>
+      dispatch({ type: "colorChanged", changes }),
+    [dispatch],
+  );
+
   const areFieldsValid = controller.invalidFields.length === 0;
 
   return {
@@ -53,26 +59,18 @@ export function useConfigureScreen({
     color,
     settings,
     previewVideo,
-    isPro,
     isRunning,
     canApply: areFieldsValid && !isTargetUnreachable(controller.estimate),
     canSavePreset: areFieldsValid || !isPro,
     isNamingPreset: isNamingPreset && isPro,
     isConfirmingDiscard: pendingExit !== null,
     selectPreset,
-
-    changeColor: (changes: Partial<ColorSettings>) =>
-      dispatch({ type: "colorChanged", changes }),
+    changeColor,
 
     applySettings() {
       dispatch({ type: "editingEnded" });
       stores.batch.getState().applySettings(settings);
       setIsApplied(true);
-    },
-
-    openPresets() {
-      Keyboard.dismiss();
-      navigation.navigate(isPro ? "Presets" : "Upgrade");
     },
 
     requestPresetName() {

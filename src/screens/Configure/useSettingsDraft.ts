@@ -1,5 +1,10 @@
-import { useDeferredValue, useMemo, useReducer, useState } from "react";
-import { useShallow } from "zustand/react/shallow";
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useReducer,
+  useState,
+} from "react";
 
 import { estimateBatch, type BatchEstimate } from "../../domain/batchEstimate";
 import type { NumberFieldName } from "../../domain/numberFields";
@@ -32,6 +37,7 @@ import type { RouteParams } from "../../types/routes";
 export interface FormController extends SettingsForm, ParsedForm {
   estimate: BatchEstimate;
   focusedField: NumberFieldName | null;
+  /** Never changes identity, so a memoized group renders only for its own values. */
   changeOptions(changes: Partial<FormOptions>): void;
   changeText(name: NumberFieldName, text: string): void;
   startEditing(name: NumberFieldName): void;
@@ -54,9 +60,8 @@ export function useSettingsDraft(params: RouteParams["Configure"]) {
   const presets = usePresets((state) => state.presets);
   const capabilities = useDevice((state) => state.capabilities);
   // Deferred, since a large import updates the list once per video.
-  const videos = useDeferredValue(
-    useVideos(useShallow((state) => state.getVideos())),
-  );
+  const videosState = useDeferredValue(useVideos((state) => state));
+  const videos = useMemo(() => videosState.getVideos(), [videosState]);
   const context = useMemo(() => ({ language, isPro }), [language, isPro]);
   const requestedPreset = presets.find(({ id }) => id === params?.presetId);
 
@@ -83,13 +88,18 @@ export function useSettingsDraft(params: RouteParams["Configure"]) {
     () => estimateBatch(videos, parsedForm.settings, capabilities),
     [videos, parsedForm, capabilities],
   );
+  const changeOptions = useCallback(
+    (changes: Partial<FormOptions>) =>
+      dispatch({ type: "optionsChanged", changes }),
+    [],
+  );
   const controller = useMemo<FormController>(
     () => ({
       ...form,
       ...parsedForm,
       estimate,
       focusedField,
-      changeOptions: (changes) => dispatch({ type: "optionsChanged", changes }),
+      changeOptions,
       changeText: (name, text) => dispatch({ type: "textChanged", name, text }),
       startEditing: setFocusedField,
       endEditing(name) {
@@ -98,7 +108,7 @@ export function useSettingsDraft(params: RouteParams["Configure"]) {
         dispatch({ type: "editingEnded" });
       },
     }),
-    [form, parsedForm, estimate, focusedField],
+    [form, parsedForm, estimate, focusedField, changeOptions],
   );
   const previewVideo = useMemo(
     () => videos.find((video) => video.metadata && video.thumbnailPath),

@@ -7,7 +7,7 @@ import { defineConfig } from "vitest/config";
 const LOADER_MESSAGE_PATTERN =
   /^((ProgressBarAndroid|SafeAreaView|Clipboard|InteractionManager|PushNotificationIOS) has been|\[vitest-native\] '(bignumber\.js|make-plural|react-freeze|react-native-safe-area-context|tslib)' resolves)/;
 
-function createPlatformProject(platform: "ios" | "android") {
+export function createPlatformProject(platform: "ios" | "android") {
   return {
     plugins: [
       reactNative({

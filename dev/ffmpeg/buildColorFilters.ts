@@ -8,7 +8,7 @@ import type {
 /** ITU-R BT.2408: the HDR level that corresponds to SDR white. */
 const REFERENCE_WHITE_NITS = 203;
 /** Light up to this share of reference white is unchanged; the rest is compressed. */
-const KNEE_LEVEL = 0.5;
+const KNEE_LEVEL = 0.3;
 const SDR_GAMMA = 2.4;
 /** ITU-R BT.2087, on linear light. */
 const BT2020_TO_BT709: ColorMatrix = [

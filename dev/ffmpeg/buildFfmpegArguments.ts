@@ -5,6 +5,8 @@ import { toFileArgument } from "./runFfmpeg";
 
 /** Below this share of the nominal frame rate, a source has long gaps between frames. */
 const SPARSE_FRAME_RATIO = 0.8;
+/** For x264's ratetol, whose default is 1. */
+const RATE_TOLERANCE_AT_ONE_SEC = 0.02;
 
 export interface FfmpegJob {
   sourcePath: string;
@@ -25,6 +27,13 @@ function buildSeekArguments({ plan, source }: FfmpegJob): string[] {
     : ["-itsoffset", `-${startSec}`];
 }
 
+/** A tight tolerance costs quality, and a longer clip reaches the same accuracy with a looser one. */
+function getRateTolerance({ videoDurationSec }: EncodingPlan): string {
+  return (
+    RATE_TOLERANCE_AT_ONE_SEC * Math.sqrt(Math.max(1, videoDurationSec))
+  ).toFixed(3);
+}
+
 function buildEncoderArguments({ plan, source }: FfmpegJob): string[] {
   const kbps = Math.round(plan.videoBitrateKbps);
   const { fps } = source.metadata;
@@ -41,7 +50,8 @@ function buildEncoderArguments({ plan, source }: FfmpegJob): string[] {
     plan.codec === "h264"
       ? [
           ...["-c:v", "libx264", "-preset", "veryfast"],
-          ...["-x264-params", `${sharedParameters}:ratetol=0.03`],
+          "-x264-params",
+          `${sharedParameters}:ratetol=${getRateTolerance(plan)}`,
         ]
       : [
           ...["-c:v", "libx265", "-preset", "superfast"],

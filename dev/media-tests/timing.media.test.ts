@@ -4,7 +4,7 @@ import { findSoundStartSec, readClockTimesSec } from "./support/inspectVideo";
 import { compressVideo, launchMediaApp } from "./support/launchMediaApp";
 
 /** Silent until 1.5 s. */
-const LATE_TONE_SOURCE = `${TONE_SOURCE},adelay=1500`;
+const LATE_TONE_SOURCE = "aevalsrc='gte(t,1.5)*sin(2*PI*440*t)/4':s=48000";
 
 function getShortestFrameSec({ frameTimesSec }) {
   return Math.min(

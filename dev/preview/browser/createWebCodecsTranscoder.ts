@@ -15,6 +15,25 @@ import type { BrowserFileStore } from "./createBrowserFileStore";
 import { createColorFilter } from "./createColorFilter";
 import { getLocationTags, probeBlob, withInput } from "./readMedia";
 
+/** The native modules' interval. One event per frame would restart the bars' animation before it moves. */
+const PROGRESS_INTERVAL_MS = 250;
+/** A step this large is reported at once, so that a fast encode shows progress too. */
+const PROGRESS_STEP = 0.25;
+
+function throttleProgress(onProgress: (fraction: number) => void) {
+  let reported = { fraction: 0, timeMs: 0 };
+  return (fraction: number) => {
+    const timeMs = Date.now();
+    if (
+      timeMs - reported.timeMs >= PROGRESS_INTERVAL_MS ||
+      fraction - reported.fraction >= PROGRESS_STEP
+    ) {
+      reported = { fraction, timeMs };
+      onProgress(fraction);
+    }
+  };
+}
+
 const createQuality = (kbps: number) =>
   new Quality({ bitrate: Math.round(kbps * 1000) });
 
@@ -95,7 +114,7 @@ export function createWebCodecsTranscoder(
       assertTracksKept(conversion);
       signal.throwIfAborted();
       signal.addEventListener("abort", () => conversion.cancel());
-      conversion.onProgress = onProgress;
+      conversion.onProgress = throttleProgress(onProgress);
       await conversion.execute();
     });
     return new Blob([target.buffer ?? ""], { type: "video/mp4" });

@@ -15,15 +15,13 @@ interface VideoThumbnailProps {
   size?: number;
 }
 
-export function VideoThumbnail({
-  video: { thumbnailPath, metadata },
-  size = 68,
-}: VideoThumbnailProps) {
+export function VideoThumbnail({ video, size = 68 }: VideoThumbnailProps) {
   const { palette } = useAppTheme();
   const { services } = useRuntime();
   const { formatDuration } = useTranslator();
-  // A path and not a flag, since a list recycles this component for other videos.
-  const [failedPath, setFailedPath] = useState<string | null>(null);
+  const { thumbnailPath, metadata } = video;
+  // Not a flag or a path: a list recycles this component, and a new thumbnail reuses its path.
+  const [failedVideo, setFailedVideo] = useState<typeof video | null>(null);
 
   return (
     <View
@@ -32,7 +30,7 @@ export function VideoThumbnail({
         { width: size, height: size, backgroundColor: palette.surfaceVariant },
       ]}
     >
-      {thumbnailPath === null || thumbnailPath === failedPath ? (
+      {thumbnailPath === null || video === failedVideo ? (
         <AppIcon icon={Film} color="textSecondary" size={22} />
       ) : (
         <Image
@@ -41,7 +39,7 @@ export function VideoThumbnail({
           source={{ uri: services.fileStore.getUri(thumbnailPath) }}
           resizeMethod="resize"
           accessibilityIgnoresInvertColors
-          onError={() => setFailedPath(thumbnailPath)}
+          onError={() => setFailedVideo(video)}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -73,6 +73,9 @@ export function applyVideoEvent(
         ? { ...video, state: "failed", errorCode: event.errorCode }
         : video;
     case "reloadRequested":
+      if (state === "done" && video.errorCode === "source_missing") {
+        return { ...video, errorCode: null };
+      }
       return state === "failed"
         ? { ...video, state: "loading", metadata: null, errorCode: null }
         : video;

@@ -96,6 +96,15 @@ describe("VideoThumbnail", () => {
     expect(screen.queryByTestId("thumbnail-image")).toBeNull();
   });
 
+  it("loads a replaced image at the same path after a failure", async () => {
+    await renderComponent(createThumbnail("first/thumbnail.jpg"));
+    fireEvent(screen.getByTestId("thumbnail-image"), "error");
+
+    screen.rerender(createThumbnail("first/thumbnail.jpg"));
+
+    expect(screen.getByTestId("thumbnail-image")).toBeOnTheScreen();
+  });
+
   it("shows the next video's image when recycled after a failure", async () => {
     await renderComponent(createThumbnail("first/thumbnail.jpg"));
     fireEvent(screen.getByTestId("thumbnail-image"), "error");

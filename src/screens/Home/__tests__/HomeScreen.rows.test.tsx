@@ -129,6 +129,18 @@ describe("a done row", () => {
     expect(withinRow(NAME).getByLabelText(`Retry ${NAME}`)).toBeOnTheScreen();
   });
 
+  it("stops asking for a missing source once it is added again", async () => {
+    const app = await renderDoneVideo();
+    const { id, sourcePath } = app.getVideo(NAME);
+    await app.services.fileStore.deletePath(sourcePath);
+    await actAndFlush(() => app.runtime.queue.retryVideo(id));
+    await finishRun(app, (job) => job.fail("source_missing"));
+
+    await app.importVideos([NAME]);
+
+    expect(getRow(NAME)).not.toHaveTextContent(/Add the video again/);
+  });
+
   it("keeps its figures beside the cause of a failed re-encode", async () => {
     const app = await renderDoneVideo();
     await actAndFlush(() =>

@@ -21,6 +21,7 @@ function getNoticeMessage(notice: Notice, translate: Translate): string {
     case "duplicatesSkipped":
     case "batchLimitReached":
     case "sourcesRestored":
+    case "stillUnreadable":
       return translate(`notices.${notice.kind}`, {
         count: notice.count,
         limit: FREE_VIDEO_LIMIT,
@@ -31,8 +32,9 @@ function getNoticeMessage(notice: Notice, translate: Translate): string {
       return translate(`errors.picker.${notice.errorCode}`);
     case "shareFailed":
       return translate(`notices.shareFailed.${notice.errorCode}`);
+    case "proRevoked":
     case "storageWriteFailed":
-      return translate("notices.storageWriteFailed");
+      return translate(`notices.${notice.kind}`);
   }
 }
 

@@ -3,6 +3,7 @@ import type { EffectiveSettings } from "../types/settings";
 import type { VideoItem } from "../types/video";
 import { createEncodingPlan } from "./encodingPlan";
 import { getSavedBytes } from "./savings";
+import { hasTrim } from "./settingsComparison";
 import {
   hasUnsavedOutput,
   isOutdated,
@@ -31,6 +32,7 @@ export const EMPTY_BATCH_SUMMARY = {
   unsavedCount: 0,
   /** In Photos and smaller, so that deleting the original frees space. */
   replaceableCount: 0,
+  savedTrimmedCount: 0,
   /** Before and after, for the videos that the current settings can compress. */
   plannedSourceBytes: 0,
   estimatedBytes: 0,
@@ -63,7 +65,8 @@ export function summarizeVideo(
   capabilities: EncoderCapabilities,
 ): BatchSummary {
   const isDone = video.state === "done";
-  const isSaved = isDone && video.output?.isSaved === true;
+  const { output } = video;
+  const isSaved = isDone && output !== null && output.isSaved;
   const savedBytes = isDone ? getSavedBytes(video) : 0;
   const sourceBytes = video.metadata?.sizeBytes ?? 0;
   const outputBytes = getExpectedOutputBytes(video, settings, capabilities);
@@ -82,6 +85,7 @@ export function summarizeVideo(
     skippedCount: Number(isDone && !isSaved && !isSavable(video)),
     unsavedCount: Number(hasUnsavedOutput(video)),
     replaceableCount: Number(isSaved && savedBytes > 0),
+    savedTrimmedCount: Number(isSaved && hasTrim(output.settings)),
     plannedSourceBytes: outputBytes === undefined ? 0 : sourceBytes,
     estimatedBytes: outputBytes ?? 0,
     doneSourceBytes: isDone ? sourceBytes : 0,

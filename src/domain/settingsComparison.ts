@@ -14,11 +14,14 @@ export function areSettingsEqual(
   return COMPARED_KEYS.every((key) => first[key] === second[key]);
 }
 
+export function hasTrim({ trimStart, trimEnd }: CompressionSettings): boolean {
+  return (trimStart ?? 0) > 0 || trimEnd !== null;
+}
+
 /** True when the output differs from its source in content, not only in size. */
 export function hasEdits(settings: CompressionSettings): boolean {
   return (
-    (settings.trimStart ?? 0) > 0 ||
-    settings.trimEnd !== null ||
+    hasTrim(settings) ||
     settings.rotation !== 0 ||
     settings.removeAudio ||
     createColorMatrix(settings) !== null

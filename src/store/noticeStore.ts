@@ -10,6 +10,9 @@ export type Notice =
   | { kind: "sourcesRestored"; count: number }
   /** Without Pro, a run took only the first videos of a longer list. */
   | { kind: "runLimited" }
+  /** A retry probed `count` videos again without success. */
+  | { kind: "stillUnreadable"; count: number }
+  | { kind: "proRevoked" }
   | {
       kind: "importFailed";
       errorCode: Exclude<PickerErrorCode, "access_denied">;

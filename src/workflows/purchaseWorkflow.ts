@@ -40,6 +40,7 @@ export function createPurchaseWorkflow({ services, stores }: WorkflowContext) {
         updateBatch({
           settings: omitTierFrameLimit(applyTierLimits(batch.settings, false)),
         });
+        stores.notices.getState().showNotice({ kind: "proRevoked" });
       }
       setState({ entitlement: { isPro: false, purchaseId: null, verifiedAt } });
     }

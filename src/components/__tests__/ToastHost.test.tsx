@@ -52,6 +52,14 @@ describe("ToastHost", () => {
     ).toBeOnTheScreen();
   });
 
+  it("says that Pro was revoked", async () => {
+    const app = await renderApp({ isPro: true });
+
+    await actAndFlush(app.services.billing.revoke);
+
+    expect(screen.getByText(/Pro is no longer active/)).toBeOnTheScreen();
+  });
+
   it("opens Upgrade from the free limit's toast", async () => {
     const app = await renderApp({ videos: createVideoNames(7) });
 

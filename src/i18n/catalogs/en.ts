@@ -372,7 +372,7 @@ export const en = {
     fullList: {
       title: "Your list is full",
       message:
-        "The free plan holds %{limit} videos. Remove one, start a new batch, or go Pro for no limit.",
+        "The free plan holds %{limit} videos. Remove videos, start a new batch, or go Pro for no limit.",
       messageWhileRunning:
         "The free plan holds %{limit} videos. Wait for this batch to finish, or go Pro for no limit.",
       newBatch: "New batch",
@@ -469,7 +469,13 @@ export const en = {
       one: "%{count} video is available again",
       other: "%{count} videos are available again",
     },
-    runLimited: "The free plan compresses %{limit} videos at a time.",
+    stillUnreadable: {
+      one: "%{count} video still can't be read",
+      other: "%{count} videos still can't be read",
+    },
+    proRevoked:
+      "Pro is no longer active. Videos are now compressed without trim or other Pro settings.",
+    runLimited: "The free plan compresses %{limit} videos per batch.",
     shareFailed: {
       output_missing:
         "The compressed copy is no longer on this phone. Compress it again to share it.",
@@ -600,6 +606,8 @@ export const en = {
       other:
         "To free the space, delete the originals of the %{count} videos saved to Photos.",
     },
+    keepTrimmedOriginals:
+      "A trimmed copy has only part of the video. Keep its original if you want the rest.",
     retryFailed: "Retry failed",
     backToList: "Back to list",
   },

@@ -359,7 +359,7 @@ export const es: Catalog<"one"> = {
     fullList: {
       title: "Tu lista está llena",
       message:
-        "El plan gratuito admite %{limit} vídeos. Quita uno, empieza un lote nuevo o hazte Pro para no tener límite.",
+        "El plan gratuito admite %{limit} vídeos. Quita vídeos, empieza un lote nuevo o hazte Pro para no tener límite.",
       messageWhileRunning:
         "El plan gratuito admite %{limit} vídeos. Espera a que termine este lote o hazte Pro para no tener límite.",
       newBatch: "Nuevo lote",
@@ -460,6 +460,12 @@ export const es: Catalog<"one"> = {
       one: "%{count} vídeo vuelve a estar disponible",
       other: "%{count} vídeos vuelven a estar disponibles",
     },
+    stillUnreadable: {
+      one: "%{count} vídeo sigue sin poder leerse",
+      other: "%{count} vídeos siguen sin poder leerse",
+    },
+    proRevoked:
+      "Pro ya no está activo. Los vídeos se comprimen ahora sin recorte ni otros ajustes Pro.",
     runLimited: "El plan gratuito comprime %{limit} vídeos por lote.",
     shareFailed: {
       output_missing:
@@ -590,6 +596,8 @@ export const es: Catalog<"one"> = {
       other:
         "Para liberar el espacio, elimina los originales de los %{count} vídeos guardados en Fotos.",
     },
+    keepTrimmedOriginals:
+      "Una copia recortada solo tiene parte del vídeo. Conserva el original si quieres el resto.",
     retryFailed: "Reintentar fallidos",
     backToList: "Volver a la lista",
   },

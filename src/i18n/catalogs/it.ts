@@ -357,7 +357,7 @@ export const it: Catalog<"one"> = {
     fullList: {
       title: "L’elenco è pieno",
       message:
-        "Il piano gratuito consente %{limit} video. Rimuovine uno, inizia un nuovo gruppo o passa a Pro per non avere limiti.",
+        "Il piano gratuito consente %{limit} video. Rimuovi dei video, inizia un nuovo gruppo o passa a Pro per non avere limiti.",
       messageWhileRunning:
         "Il piano gratuito consente %{limit} video. Attendi la fine di questo gruppo o passa a Pro per non avere limiti.",
       newBatch: "Nuovo gruppo",
@@ -459,6 +459,12 @@ export const it: Catalog<"one"> = {
       one: "%{count} video è di nuovo disponibile",
       other: "%{count} video sono di nuovo disponibili",
     },
+    stillUnreadable: {
+      one: "%{count} video è ancora illeggibile",
+      other: "%{count} video sono ancora illeggibili",
+    },
+    proRevoked:
+      "Pro non è più attivo. Ora i video vengono compressi senza taglio né altre impostazioni Pro.",
     runLimited: "Il piano gratuito comprime %{limit} video per gruppo.",
     shareFailed: {
       output_missing:
@@ -591,6 +597,8 @@ export const it: Catalog<"one"> = {
       other:
         "Per liberare lo spazio, elimina gli originali di %{count} video salvati in Foto.",
     },
+    keepTrimmedOriginals:
+      "Una copia tagliata contiene solo una parte del video. Tieni l’originale se vuoi conservare il resto.",
     retryFailed: "Riprova i non riusciti",
     backToList: "Torna all’elenco",
   },

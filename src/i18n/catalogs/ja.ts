@@ -337,7 +337,7 @@ export const ja: Catalog = {
     fullList: {
       title: "リストがいっぱいです",
       message:
-        "無料プランで追加できる動画は%{limit}本までです。1本削除するか、新しいリストを作成してください。Proなら無制限です。",
+        "無料プランで追加できる動画は%{limit}本までです。動画を減らすか、新しいリストを作成してください。Proなら無制限です。",
       messageWhileRunning:
         "無料プランで追加できる動画は%{limit}本までです。この一括圧縮が終わるまでお待ちください。Proなら無制限です。",
       newBatch: "新しいリスト",
@@ -431,6 +431,9 @@ export const ja: Catalog = {
         "無料プランは%{limit}本までのため、%{count}本は追加されませんでした。",
     },
     sourcesRestored: { other: "%{count}本の動画が再び利用可能になりました" },
+    stillUnreadable: { other: "%{count}本の動画はやはり読み込めません" },
+    proRevoked:
+      "Proが無効になりました。今後はトリミングなどのPro設定なしで圧縮されます。",
     runLimited: "無料プランで一度に圧縮できる動画は%{limit}本までです。",
     shareFailed: {
       output_missing:
@@ -552,6 +555,8 @@ export const ja: Catalog = {
       other:
         "空き容量を増やすには、「写真」に保存した%{count}本について元の動画を削除してください。",
     },
+    keepTrimmedOriginals:
+      "トリミングした動画には一部しか含まれません。残りも必要な場合は元の動画を残してください。",
     retryFailed: "失敗した動画を再試行",
     backToList: "リストに戻る",
   },

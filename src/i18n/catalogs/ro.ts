@@ -372,7 +372,7 @@ export const ro: Catalog<"one" | "few"> = {
     fullList: {
       title: "Lista este plină",
       message:
-        "Planul gratuit permite %{limit} videoclipuri. Elimină unul, începe un lot nou sau treci la Pro ca să nu ai limită.",
+        "Planul gratuit permite %{limit} videoclipuri. Elimină videoclipuri, începe un lot nou sau treci la Pro ca să nu ai limită.",
       messageWhileRunning:
         "Planul gratuit permite %{limit} videoclipuri. Așteaptă să se termine acest lot sau treci la Pro ca să nu ai limită.",
       newBatch: "Lot nou",
@@ -480,6 +480,13 @@ export const ro: Catalog<"one" | "few"> = {
       few: "%{count} videoclipuri sunt din nou disponibile",
       other: "%{count} de videoclipuri sunt din nou disponibile",
     },
+    stillUnreadable: {
+      one: "%{count} videoclip tot nu poate fi citit",
+      few: "%{count} videoclipuri tot nu pot fi citite",
+      other: "%{count} de videoclipuri tot nu pot fi citite",
+    },
+    proRevoked:
+      "Pro nu mai este activ. Videoclipurile se comprimă acum fără scurtare și fără alte setări Pro.",
     runLimited: "Planul gratuit comprimă %{limit} videoclipuri per lot.",
     shareFailed: {
       output_missing:
@@ -625,6 +632,8 @@ export const ro: Catalog<"one" | "few"> = {
       other:
         "Ca să eliberezi spațiul, șterge originalele celor %{count} de videoclipuri salvate în Poze.",
     },
+    keepTrimmedOriginals:
+      "O copie scurtată conține doar o parte din videoclip. Păstrează originalul dacă vrei și restul.",
     retryFailed: "Reîncearcă-le pe cele eșuate",
     backToList: "Înapoi la listă",
   },

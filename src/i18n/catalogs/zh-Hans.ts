@@ -300,7 +300,7 @@ export const zhHans: Catalog = {
     fullList: {
       title: "列表已满",
       message:
-        "免费版最多可添加 %{limit} 个视频。请移除一个、新建批次，或升级 Pro 解除限制。",
+        "免费版最多可添加 %{limit} 个视频。请移除部分视频、新建批次，或升级 Pro 解除限制。",
       messageWhileRunning:
         "免费版最多可添加 %{limit} 个视频。请等待此批次完成，或升级 Pro 解除限制。",
       newBatch: "新建批次",
@@ -388,6 +388,8 @@ export const zhHans: Catalog = {
       other: "免费版最多可添加 %{limit} 个视频，有 %{count} 个未添加。",
     },
     sourcesRestored: { other: "%{count} 个视频已恢复可用" },
+    stillUnreadable: { other: "仍无法读取 %{count} 个视频" },
+    proRevoked: "Pro 已失效。现在压缩视频时不再应用修剪等 Pro 设置。",
     runLimited: "免费版每批最多压缩 %{limit} 个视频。",
     shareFailed: {
       output_missing: "压缩后的视频已不在此手机上。请重新压缩后再分享。",
@@ -502,6 +504,8 @@ export const zhHans: Catalog = {
       other:
         "若要释放空间，请删除已保存到“照片”的 %{count} 个视频所对应的原视频。",
     },
+    keepTrimmedOriginals:
+      "修剪后的副本只包含部分内容。如需其余内容，请保留原视频。",
     retryFailed: "重试失败项",
     backToList: "返回列表",
   },

@@ -306,7 +306,7 @@ export const zhHant: Catalog = {
     fullList: {
       title: "列表已滿",
       message:
-        "免費版最多可加入 %{limit} 部影片。請移除一部、新增批次，或升級 Pro 解除限制。",
+        "免費版最多可加入 %{limit} 部影片。請移除部分影片、新增批次，或升級 Pro 解除限制。",
       messageWhileRunning:
         "免費版最多可加入 %{limit} 部影片。請等待此批次完成，或升級 Pro 解除限制。",
       newBatch: "新增批次",
@@ -394,6 +394,8 @@ export const zhHant: Catalog = {
       other: "免費版最多可加入 %{limit} 部影片，有 %{count} 部未加入。",
     },
     sourcesRestored: { other: "%{count} 部影片已可再次使用" },
+    stillUnreadable: { other: "仍無法讀取 %{count} 部影片" },
+    proRevoked: "Pro 已失效。現在壓縮影片時不再套用修剪等 Pro 設定。",
     runLimited: "免費版每批最多壓縮 %{limit} 部影片。",
     shareFailed: {
       output_missing: "壓縮後的影片已不在這支手機上。請重新壓縮後再分享。",
@@ -511,6 +513,8 @@ export const zhHant: Catalog = {
       other:
         "若要釋出空間，請刪除已儲存到「照片」的 %{count} 部影片所對應的原始影片。",
     },
+    keepTrimmedOriginals:
+      "修剪後的副本只包含部分內容。如需其餘內容，請保留原始影片。",
     retryFailed: "重試失敗項目",
     backToList: "返回列表",
   },

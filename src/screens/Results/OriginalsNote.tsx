@@ -12,6 +12,9 @@ export function OriginalsNote() {
   const replaceableCount = useSummary(
     (state) => state.summary.replaceableCount,
   );
+  const hasTrimmedCopy = useSummary(
+    (state) => state.summary.savedTrimmedCount > 0,
+  );
 
   return (
     <View style={styles.note}>
@@ -24,6 +27,11 @@ export function OriginalsNote() {
       {replaceableCount > 0 && (
         <AppText variant="caption" color="textSecondary" isCentered>
           {translate("results.deleteOriginals", { count: replaceableCount })}
+        </AppText>
+      )}
+      {hasTrimmedCopy && (
+        <AppText variant="caption" color="warning" isCentered>
+          {translate("results.keepTrimmedOriginals")}
         </AppText>
       )}
     </View>

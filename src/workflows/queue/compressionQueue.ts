@@ -78,9 +78,12 @@ export function createCompressionQueue(
     }
     const videoIds = videos.map(({ id }) => id);
     await loader.waitForVideos(videoIds);
-    await compressVideos(
-      videoIds.flatMap((id) => getVideo(id) ?? []).filter(canQueueVideo),
-    );
+    const probedVideos = videoIds.flatMap((id) => getVideo(id) ?? []);
+    const count = probedVideos.filter(({ state }) => state === "failed").length;
+    if (count > 0) {
+      stores.notices.getState().showNotice({ kind: "stillUnreadable", count });
+    }
+    await compressVideos(probedVideos.filter(canQueueVideo));
   }
 
   return {

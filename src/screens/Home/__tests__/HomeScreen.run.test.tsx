@@ -211,6 +211,14 @@ describe("cancel and retry", () => {
     expect(getDoneOutputs()).toEqual(expectedOutputs);
   });
 
+  it("says that a retried file is still unreadable", async () => {
+    await renderApp({ videos: [{ name: "broken.mp4", metadata: null }] });
+
+    await pressButton("Retry broken.mp4");
+
+    expect(screen.getByText("1 video still can't be read")).toBeOnTheScreen();
+  });
+
   it("resumes a run that the system killed", async () => {
     const killedApp = await launchTestApp();
     await killedApp.importVideos(createVideoNames(2));

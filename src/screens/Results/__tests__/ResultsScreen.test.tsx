@@ -191,6 +191,17 @@ describe("the note on originals", () => {
     expect(screen.getByText(/original of the 1 video/)).toBeOnTheScreen();
   });
 
+  it("warns that a trimmed copy does not replace its original", async () => {
+    const app = await renderApp({ isPro: true, videos: ["beach.mp4"] });
+    await app.applySettings({ trimEnd: 5 });
+    await app.startBatch();
+    await app.completeAllJobs();
+
+    await pressSaveAll();
+
+    expect(screen.getByText(/A trimmed copy has only part/)).toBeOnTheScreen();
+  });
+
   it("mentions deleting only for the saved videos", async () => {
     await renderResults([20e6, 20e6, "encoder_failed"]);
 

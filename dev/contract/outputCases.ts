@@ -10,13 +10,15 @@ import type { ContractCase } from "./contractContext";
 /** Hardware rate control is loose; the encoder corrects the rest with another pass. */
 const BITRATE_TOLERANCE_RATIO = 0.3;
 
+/** Shortens the cases that are not about the picture. */
+const SMALL_FRAME = { width: 640, height: 360 };
+
 interface OutputCase extends Omit<ContractCase, "run"> {
   sample: SampleVideo;
   settings?: Partial<CompressionSettings>;
   expected: ExpectedMetadata;
 }
 
-// Every expected edge is a multiple of 8 that hardware encoders accept unchanged.
 const PLAN_FIELD_CASES: OutputCase[] = [
   {
     title: "Encodes H.264 with AAC",
@@ -45,18 +47,19 @@ const PLAN_FIELD_CASES: OutputCase[] = [
   {
     title: "Caps 60 fps at 30",
     sample: SAMPLES.night,
+    settings: SMALL_FRAME,
     expected: { fps: 30, videoDurationSec: 2 },
   },
   {
     title: "Caps 60 fps at 24",
     sample: SAMPLES.night,
-    settings: { fps: 24 },
+    settings: { ...SMALL_FRAME, fps: 24 },
     expected: { fps: 24, videoDurationSec: 2 },
   },
   {
     title: "Keeps 60 fps without a cap",
     sample: SAMPLES.night,
-    settings: { fps: null },
+    settings: { ...SMALL_FRAME, fps: null },
     expected: { fps: 60 },
   },
   {
@@ -79,7 +82,7 @@ const PLAN_FIELD_CASES: OutputCase[] = [
   {
     title: "Encodes with a color matrix while scaling",
     sample: SAMPLES.snow,
-    settings: { width: 640, height: 360, brightness: 0.1, saturation: 0 },
+    settings: { ...SMALL_FRAME, brightness: 0.1, saturation: 0 },
     expected: { width: 640, height: 360, durationSec: 3 },
   },
   {
@@ -97,12 +100,13 @@ const PLAN_FIELD_CASES: OutputCase[] = [
   {
     title: "Removes audio",
     sample: SAMPLES.trail,
-    settings: { removeAudio: true },
+    settings: { ...SMALL_FRAME, removeAudio: true },
     expected: { audio: null },
   },
   {
     title: "Adds no audio to a silent clip",
     sample: SAMPLES.snow,
+    settings: SMALL_FRAME,
     expected: { audio: null },
   },
   {
@@ -113,12 +117,13 @@ const PLAN_FIELD_CASES: OutputCase[] = [
   {
     title: "Resamples audio to 22.05 kHz",
     sample: SAMPLES.trail,
-    settings: { sampleRateHz: 22_050 },
+    settings: { ...SMALL_FRAME, sampleRateHz: 22_050 },
     expected: { audio: { sampleRateHz: 22_050, durationSec: 3 } },
   },
   {
     title: "Keeps the capture date and removes the location",
     sample: SAMPLES.trail,
+    settings: SMALL_FRAME,
     expected: {
       captureDate: SAMPLES.trail.metadata.captureDate,
       hasLocation: false,
@@ -127,7 +132,7 @@ const PLAN_FIELD_CASES: OutputCase[] = [
   {
     title: "Keeps the location with keepLocation",
     sample: SAMPLES.trail,
-    settings: { keepLocation: true },
+    settings: { ...SMALL_FRAME, keepLocation: true },
     expected: { hasLocation: true },
   },
 ];
@@ -151,7 +156,10 @@ function createBitrateCase(bitrateKbps: number): ContractCase {
   return {
     title: `Encodes close to ${bitrateKbps} kbps`,
     async run({ createRequest, transcode }) {
-      const request = await createRequest(SAMPLES.sunset, { bitrateKbps });
+      const request = await createRequest(SAMPLES.sunset, {
+        ...SMALL_FRAME,
+        bitrateKbps,
+      });
       const { videoBitrateKbps } = await transcode(request);
       assertCondition(
         Math.abs((videoBitrateKbps ?? 0) / bitrateKbps - 1) <=
@@ -164,5 +172,5 @@ function createBitrateCase(bitrateKbps: number): ContractCase {
 
 export const OUTPUT_CASES = [
   ...PLAN_FIELD_CASES.map(toContractCase),
-  ...[300, 900].map(createBitrateCase),
+  ...[200, 500].map(createBitrateCase),
 ];

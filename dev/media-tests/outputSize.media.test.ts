@@ -43,7 +43,7 @@ describe("bitrate", () => {
     ["hevc", 2],
     ["hevc", 20],
   ])(
-    "is within 10%% of the typed one in %s over %i s",
+    "is within 10 percent of the typed one in %s over %i s",
     async ([codec, durationSec]) => {
       const sourcePath = await generateNoisyVideo({
         size: "160x90",

@@ -22,8 +22,8 @@ export function createFakeBilling({ isOwned = false } = {}) {
     /** The account's purchase. Assigning it tells the app nothing until it asks. */
     ownership: isOwned ? OWNED : ({ status: "notOwned" } as Ownership),
     /** Completes a purchase outside the app, such as an approved pending one. */
-    grant: () => announceOwnership(OWNED),
-    revoke: () => announceOwnership({ status: "notOwned" }),
+    grant: () => emitOwnership(OWNED),
+    revoke: () => emitOwnership({ status: "notOwned" }),
     /** Answers the requests that "hang" is holding, as `mode` would. */
     releaseRequests(mode: BillingMode = "succeed") {
       controls.mode = mode;
@@ -31,7 +31,7 @@ export function createFakeBilling({ isOwned = false } = {}) {
     },
   };
 
-  function announceOwnership(ownership: Ownership): void {
+  function emitOwnership(ownership: Ownership): void {
     controls.ownership = ownership;
     listeners.forEach((listener) => listener(ownership));
   }

@@ -1,8 +1,5 @@
 import { createEncodingPlan } from "../src/domain/encodingPlan";
-import {
-  getAttemptDirectory,
-  getOutputFileName,
-} from "../src/domain/videoPaths";
+import { getOutputPath } from "../src/domain/videoPaths";
 import type {
   Encoder,
   EncodingProgress,
@@ -114,7 +111,7 @@ export function createFakeEncoder({
             `Scripted failure of "${item.name}"`,
           );
         }
-        const path = `${getAttemptDirectory(item.id, item.attempts)}/${getOutputFileName(item.name)}`;
+        const path = getOutputPath(item);
         const metadata = createOutputMetadata(plan, {
           hasLocation: plan.keepLocation && item.metadata.hasLocation,
           ...result.overrides,

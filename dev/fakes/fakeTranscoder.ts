@@ -1,13 +1,13 @@
+import { getStreamBytes } from "../../src/domain/units";
 import type { Transcoder, TranscodeRequest } from "../../src/types/encoding";
 import { CodedError } from "../../src/types/errors";
 import type { VideoMetadata } from "../../src/types/media";
-import { getStreamBytes } from "../../src/domain/units";
 import { createOutputMetadata } from "../fixtures";
 import type { FakeFileStore } from "./fakeFileStore";
 import { createFakeMediaProbe } from "./fakeMediaProbe";
 
 /** Resolves with changes to the planned output, or with null for an unreadable one. */
-type PassScript = (
+export type PassScript = (
   request: TranscodeRequest,
   onProgress: (fraction: number) => void,
 ) => Promise<Partial<VideoMetadata> | null>;

@@ -1,7 +1,8 @@
 import type { EncoderCapabilities, FrameSize } from "../types/media";
-import type { EffectiveSettings, FrameLimit } from "../types/settings";
+import type { EffectiveSettings } from "../types/settings";
 import type { VideoItem } from "../types/video";
 import { createEncodingPlan, getDisplayedVideoKbps } from "./encodingPlan";
+import { isAboveFrameLimit } from "./frameSize";
 import { isAlreadySmall } from "./sizeEstimate";
 
 export interface BatchEstimate {
@@ -22,13 +23,6 @@ export interface BatchEstimate {
   /** The smallest target that fits every video in `targetTooSmallNames`. */
   minimumTargetMB: number;
   outsideTrimNames: string[];
-}
-
-function isAboveLimit({ width, height }: FrameSize, limit: FrameLimit) {
-  return (
-    Math.max(width, height) > limit.longEdge ||
-    Math.min(width, height) > limit.shortEdge
-  );
 }
 
 /** Skips videos without metadata. It runs on every edit, hence the single pass. */
@@ -83,7 +77,7 @@ export function estimateBatch(
     estimate.minVideoKbps = Math.min(estimate.minVideoKbps, videoKbps);
     estimate.maxVideoKbps = Math.max(estimate.maxVideoKbps, videoKbps);
     estimate.alreadySmallCount += Number(isAlreadySmall(metadata, plan));
-    estimate.hasSourceAboveTierLimit ||= isAboveLimit(
+    estimate.hasSourceAboveTierLimit ||= isAboveFrameLimit(
       metadata,
       settings.tierFrameLimit,
     );

@@ -16,7 +16,7 @@ import {
   MIN_VIDEO_BITRATE_KBPS,
 } from "./targetSize";
 import { BYTES_PER_MB } from "./units";
-import { getAffordableShortEdge, selectVideoBitrate } from "./videoBitrate";
+import { getMaxShortEdge, selectVideoBitrate } from "./videoBitrate";
 
 const ASSUMED_FPS = 30;
 /** Cameras record "30 fps" at up to about 30.1; that is not above a cap of 30. */
@@ -97,7 +97,7 @@ export function createEncodingPlan(
   const { maxFps, fps } = planFrameRate(source.fps, settings.fps);
   const maxShortEdge =
     budgetKbps !== null && settings.allowDownscale
-      ? getAffordableShortEdge(budgetKbps, { codec, fps })
+      ? getMaxShortEdge(budgetKbps, { codec, fps })
       : Infinity;
   const { width, height } = getOutputFrameSize(source, settings, maxShortEdge);
   const { videoBitrateKbps, bitrateOrigin } = selectVideoBitrate(

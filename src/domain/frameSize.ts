@@ -12,6 +12,10 @@ function getScaleToFit({ width, height }: FrameSize, limit: FrameLimit) {
   );
 }
 
+export function isAboveFrameLimit(size: FrameSize, limit: FrameLimit): boolean {
+  return getScaleToFit(size, limit) < 1;
+}
+
 /** The bounding box of the "custom" mode. A single value limits the long edge. */
 export function getCustomFrameLimit({
   width,

@@ -6,7 +6,7 @@ import {
   type NumberFieldResult,
 } from "./numberFields";
 import { DEFAULT_COMPRESSION_SETTINGS } from "./presets";
-import { applyTierLimits, RESOLUTION_LIMITS } from "./tierLimits";
+import { applyTierLimits, getTierFrameLimit } from "./tierLimits";
 import { formatTypedNumber } from "./typedNumber";
 
 export type BitrateMode = "automatic" | "bitrate" | "targetSize";
@@ -137,7 +137,7 @@ export function parseForm(
   const fields = parseFields(form, context);
   const { width, height } = fields;
   // Without this first clamp, 1920 by 2160 would become a portrait 1080 by 1920.
-  const { longEdge } = RESOLUTION_LIMITS[context.isPro ? "pro" : "free"];
+  const { longEdge } = getTierFrameLimit(context.isPro);
   const settings = applyTierLimits(
     {
       ...DEFAULT_COMPRESSION_SETTINGS,

@@ -8,7 +8,7 @@ import { areSettingsEqual } from "./settingsComparison";
 
 export const FREE_VIDEO_LIMIT = 5;
 
-export const RESOLUTION_LIMITS = {
+const RESOLUTION_LIMITS = {
   free: { longEdge: 1920, shortEdge: 1080 },
   pro: { longEdge: 3840, shortEdge: 2160 },
 } satisfies Record<string, FrameLimit>;
@@ -22,6 +22,10 @@ const PRO_FIELD_DEFAULTS = {
   contrast: 1,
   saturation: 1,
 } satisfies Partial<CompressionSettings>;
+
+export function getTierFrameLimit(isPro: boolean): FrameLimit {
+  return RESOLUTION_LIMITS[isPro ? "pro" : "free"];
+}
 
 export function getVideoLimit(isPro: boolean): number {
   return isPro ? Infinity : FREE_VIDEO_LIMIT;
@@ -53,19 +57,19 @@ export function applyTierLimits(
   settings: CompressionSettings,
   isPro: boolean,
 ): EffectiveSettings {
-  const tierFrameLimit = RESOLUTION_LIMITS[isPro ? "pro" : "free"];
+  const tierFrameLimit = getTierFrameLimit(isPro);
   const limitedSettings = {
     ...settings,
     ...(isPro ? {} : PRO_FIELD_DEFAULTS),
     ...clampBoundingBox(settings, tierFrameLimit),
   };
-  const isPresetIntact =
+  const isPresetUnchanged =
     (isPro || isBuiltInPresetId(settings.presetId)) &&
     areSettingsEqual(settings, limitedSettings);
 
   return {
     ...limitedSettings,
-    presetId: isPresetIntact ? settings.presetId : null,
+    presetId: isPresetUnchanged ? settings.presetId : null,
     tierFrameLimit,
   };
 }

@@ -55,7 +55,7 @@ function getAutomaticKbps(
   );
 }
 
-export function getAffordableShortEdge(
+export function getMaxShortEdge(
   budgetKbps: number,
   format: StreamFormat,
 ): number {

@@ -2,6 +2,7 @@
 //   <id>/source.<extension>
 //   <id>/thumbnail.jpg
 //   <id>/<attempt>/<name>_slim.mp4
+import type { VideoItem } from "../types/video";
 
 /** File systems allow 255 bytes; the rest is for the suffix and a gallery's " (1)". */
 const MAX_BASE_NAME_BYTES = 200;
@@ -41,6 +42,10 @@ export function getThumbnailPath(videoId: string): string {
 
 export function getAttemptDirectory(videoId: string, attempt: number): string {
   return `${videoId}/${attempt}`;
+}
+
+export function getOutputPath({ id, attempts, name }: VideoItem): string {
+  return `${getAttemptDirectory(id, attempts)}/${getOutputFileName(name)}`;
 }
 
 export function getVideoIdFromPath(path: string): string {

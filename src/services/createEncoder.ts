@@ -1,6 +1,6 @@
 import { createEncodingPlan } from "../domain/encodingPlan";
 import { BYTES_PER_MB } from "../domain/units";
-import { getAttemptDirectory, getOutputFileName } from "../domain/videoPaths";
+import { getAttemptDirectory, getOutputPath } from "../domain/videoPaths";
 import type { Encoder, Transcoder } from "../types/encoding";
 import { CodedError } from "../types/errors";
 import type { FileStore } from "../types/files";
@@ -77,7 +77,7 @@ export function createEncoder({
           signal: job.abortController.signal,
           onProgress,
         });
-        const path = `${directory}/${getOutputFileName(item.name)}`;
+        const path = getOutputPath(item);
         await fileStore.moveFile(output.path, path);
         return { ...output, path };
       } catch (error) {

@@ -12,6 +12,7 @@ import type { VideoItem } from "../types/video";
 import type { BatchState } from "./batchStore";
 import type { DeviceState } from "./deviceStore";
 import type { PurchaseState } from "./purchaseStore";
+import { subscribeToValue } from "./subscribeToValue";
 import type { VideosState } from "./videoStore";
 
 export interface SummaryState {
@@ -67,21 +68,15 @@ export function createSummaryStore({
   }
 
   const store = createStore<SummaryState>()(computeState);
+  const recomputeState = () => store.setState(computeState());
 
-  function recomputeOnChange<State>(
-    source: StoreApi<State>,
-    select: (state: State) => unknown,
-  ) {
-    source.subscribe((state, previousState) => {
-      if (select(state) !== select(previousState)) {
-        store.setState(computeState());
-      }
-    });
-  }
-
-  recomputeOnChange(batch, (state) => state.batch.settings);
-  recomputeOnChange(purchase, (state) => state.entitlement.isPro);
-  recomputeOnChange(device, (state) => state.capabilities);
+  subscribeToValue(batch, (state) => state.batch.settings, recomputeState);
+  subscribeToValue(
+    purchase,
+    (state) => state.entitlement.isPro,
+    recomputeState,
+  );
+  subscribeToValue(device, (state) => state.capabilities, recomputeState);
   videos.subscribe(({ changes }) =>
     store.setState(
       changes.reduce(

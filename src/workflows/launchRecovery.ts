@@ -32,7 +32,7 @@ function isReferencedPath(video: VideoItem, path: string): boolean {
   );
 }
 
-/** Deletes files that no video refers to, and catches up with files that the system cleared. */
+/** Deletes files that no video refers to, and records the files that the system cleared. */
 export async function reconcileFiles(
   context: WorkflowContext,
   loader: VideoLoader,
@@ -75,7 +75,7 @@ export function reloadLoadingVideos(
   }
 }
 
-/** Imports a selection that outlived its activity, then deletes the pickers' leftovers. */
+/** Imports a selection that outlived its activity, then deletes the pickers' orphaned copies. */
 export async function recoverPickerFiles(
   context: WorkflowContext,
   importer: VideoImporter,

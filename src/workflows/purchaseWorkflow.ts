@@ -25,14 +25,14 @@ export function createPurchaseWorkflow({ services, stores }: WorkflowContext) {
     const verifiedAt = new Date().toISOString();
     if (outcome.status === "owned") {
       const { entitlement, purchaseStatus } = getState();
-      const isAwaited = !entitlement.isPro && purchaseStatus !== "idle";
+      const completesRequest = !entitlement.isPro && purchaseStatus !== "idle";
       setState({
         entitlement: {
           isPro: true,
           purchaseId: outcome.purchaseId,
           verifiedAt,
         },
-        purchaseStatus: isAwaited ? "success" : purchaseStatus,
+        purchaseStatus: completesRequest ? "success" : purchaseStatus,
       });
     } else if (outcome.status === "notOwned") {
       if (getState().entitlement.isPro) {

@@ -2,7 +2,7 @@ import type { NotificationWorkflow } from "./notificationWorkflow";
 import type { PurchaseWorkflow } from "./purchaseWorkflow";
 import type { WorkflowContext } from "./workflowContext";
 
-/** Keeps the stores in step with what can change outside the app. */
+/** Synchronizes the stores with the system state that can change outside the app. */
 export function watchSystem(
   { services, stores, recordWriter }: WorkflowContext,
   purchases: PurchaseWorkflow,

@@ -58,7 +58,7 @@ export async function runPass(
     let highestFraction = 0;
     job.onProgress({ fraction: 0, passNumber });
     await transcoder.transcodeVideo(request, (fraction) => {
-      // A repeated value is no sign of life: stuck encoders keep reporting 100%.
+      // Only an increase resets the timeout: a stalled encoder keeps reporting 100%.
       if (Math.min(1, fraction) > highestFraction) {
         highestFraction = Math.min(1, fraction);
         resetTimeout();

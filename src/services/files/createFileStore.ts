@@ -18,8 +18,8 @@ import { getStorageCapacity, isDiskFullError } from "./storageCapacity";
 
 export function createFileStore(): FileStore {
   const rootUri = getStoreDirectoryUri();
-  // Listed before this process writes any, so clearing never hits a copy in use.
-  const leftoverUris = getTemporaryDirectoryUris().flatMap(listFileUris);
+  // Listed before this process writes any, so clearing never deletes a copy in use.
+  const orphanedUris = getTemporaryDirectoryUris().flatMap(listFileUris);
 
   function getUri(path: string): string {
     assertRelativePath(path);
@@ -66,7 +66,7 @@ export function createFileStore(): FileStore {
     },
 
     async clearTemporaryCopies() {
-      leftoverUris.splice(0).forEach(deleteAppFile);
+      orphanedUris.splice(0).forEach(deleteAppFile);
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { StoreApi } from "zustand/vanilla";
 import type { AppStores } from "../createStores";
+import { subscribeToValue } from "../subscribeToValue";
 import { PERSISTENCE_KEYS } from "./recordSchemas";
 import type { RecordWriter } from "./recordWriter";
 
@@ -10,11 +11,7 @@ export function persistStores(stores: AppStores, writer: RecordWriter): void {
     store: StoreApi<State>,
     select: (state: State) => object,
   ) {
-    store.subscribe((state, previousState) => {
-      if (select(state) !== select(previousState)) {
-        writer.putRecord(key, select(state));
-      }
-    });
+    subscribeToValue(store, select, (value) => writer.putRecord(key, value));
   }
 
   const keys = PERSISTENCE_KEYS;
@@ -34,14 +31,16 @@ export function persistStores(stores: AppStores, writer: RecordWriter): void {
   });
 
   stores.presets.subscribe(({ presets }, { presets: previousPresets }) => {
-    for (const { id } of previousPresets.filter(
-      (old) => !presets.includes(old),
-    )) {
+    const outdatedPresets = previousPresets.filter(
+      (preset) => !presets.includes(preset),
+    );
+    const changedPresets = presets.filter(
+      (preset) => !previousPresets.includes(preset),
+    );
+    for (const { id } of outdatedPresets) {
       writer.putRecord(keys.presetPrefix + id, null);
     }
-    for (const preset of presets.filter(
-      (next) => !previousPresets.includes(next),
-    )) {
+    for (const preset of changedPresets) {
       writer.putRecord(keys.presetPrefix + preset.id, preset);
     }
   });

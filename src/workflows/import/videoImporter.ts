@@ -113,7 +113,7 @@ export function createVideoImporter(
     }
   }
 
-  function showCount(
+  function showCountNotice(
     kind: Extract<Notice, { count: number }>["kind"],
     count: number,
   ) {
@@ -128,7 +128,7 @@ export function createVideoImporter(
     const hasSources = await Promise.all(
       videos.map(({ sourcePath }) => fileStore.hasFile(sourcePath)),
     );
-    showCount("sourcesRestored", hasSources.filter(Boolean).length);
+    showCountNotice("sourcesRestored", hasSources.filter(Boolean).length);
   }
 
   /** Resolves when the rows are in the list; their metadata loads afterwards. */
@@ -140,8 +140,8 @@ export function createVideoImporter(
         reloadingVideos: [],
       };
       await processInChunks(picks, (chunk) => importChunk(chunk, skipped));
-      showCount("duplicatesSkipped", skipped.duplicateCount);
-      showCount("batchLimitReached", skipped.overLimitCount);
+      showCountNotice("duplicatesSkipped", skipped.duplicateCount);
+      showCountNotice("batchLimitReached", skipped.overLimitCount);
       reportRestoredSources(skipped.reloadingVideos).catch(logError);
     });
   }

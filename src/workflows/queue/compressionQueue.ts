@@ -1,3 +1,4 @@
+import { hasBatchResults } from "../../domain/batchAction";
 import {
   isOutdated,
   isPending,
@@ -31,9 +32,10 @@ export function createCompressionQueue(
   stores.purchase.subscribe(() => activeRun?.handleConcurrencyChange());
 
   function endRun(wasCancelled: boolean) {
-    const { doneCount, failedCount, cancelledCount } =
-      stores.summary.getState().summary;
-    const hasResults = doneCount + failedCount + cancelledCount > 0;
+    const hasResults = hasBatchResults(
+      stores.batch.getState().batch.state,
+      stores.summary.getState().summary,
+    );
     activeRun = null;
     updateBatch({
       state: hasResults ? "finished" : "idle",
@@ -79,9 +81,13 @@ export function createCompressionQueue(
     const videoIds = videos.map(({ id }) => id);
     await loader.waitForVideos(videoIds);
     const probedVideos = videoIds.flatMap((id) => getVideo(id) ?? []);
-    const count = probedVideos.filter(({ state }) => state === "failed").length;
-    if (count > 0) {
-      stores.notices.getState().showNotice({ kind: "stillUnreadable", count });
+    const failedCount = probedVideos.filter(
+      ({ state }) => state === "failed",
+    ).length;
+    if (failedCount > 0) {
+      stores.notices
+        .getState()
+        .showNotice({ kind: "stillUnreadable", count: failedCount });
     }
     await compressVideos(probedVideos.filter(canQueueVideo));
   }

@@ -53,7 +53,7 @@ it.each([
   [{ state: "failed" }, { queued: "queued", reloadRequested: "loading" }],
   [{ state: "failed", metadata: null }, { reloadRequested: "loading" }],
   [{ state: "cancelled" }, { queued: "queued" }],
-])("allows only its own transitions (case %#)", (video, expected) => {
+])("allows a video with %o only its own transitions", (video, expected) => {
   const transitions = Object.keys(EVENTS)
     .map((type) => [type, applyEvent(type, video).state])
     .filter(([, state]) => state !== video.state);

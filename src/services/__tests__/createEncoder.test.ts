@@ -1,56 +1,11 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
-import { createFakeFileStore } from "../../../dev/fakes/fakeFileStore";
-import { createFakeTranscoder } from "../../../dev/fakes/fakeTranscoder";
-import { createPlan, createSettings, createVideo } from "../../../dev/fixtures";
+import { createPlan } from "../../../dev/fixtures";
 import { flushPromises } from "../../../dev/testing/createTestApp";
-import { applyTierLimits } from "../../domain/tierLimits";
 import { CodedError } from "../../types/errors";
-import { createEncoder } from "../createEncoder";
-
-const SOURCE_PATH = "video-1/source.mov";
-const OUTPUT_PATH = "video-1/1/IMG_4021_slim.mp4";
+import { OUTPUT_PATH, setUpEncoder, SOURCE_PATH } from "./setUpEncoder";
 
 const followPlan = async () => ({});
 const neverFinish = () => new Promise(() => {});
-/** An encoder that produces `ratios[n]` times the requested bitrate in pass n, then the last ratio. */
-function missBitrateBy(...ratios) {
-  return async ({ plan }) => ({
-    videoBitrateKbps:
-      plan.videoBitrateKbps * (ratios.length > 1 ? ratios.shift() : ratios[0]),
-  });
-}
-
-function setUpEncoder(runScript) {
-  const fileStore = createFakeFileStore();
-  const transcoder = createFakeTranscoder(fileStore, runScript);
-  const encoder = createEncoder({ transcoder, fileStore, logError: vi.fn() });
-  const progressEvents = [];
-  fileStore.writeFile(SOURCE_PATH, { content: "source", metadata: null });
-
-  const encodeVideo = (settings = {}, video = {}) =>
-    encoder.start(
-      createVideo({ attempts: 1, ...video }),
-      applyTierLimits(createSettings(settings), true),
-      (progress) => progressEvents.push(progress),
-    );
-  const getFailureCode = (...args) =>
-    encodeVideo(...args).then(
-      () => null,
-      (error) => error.code,
-    );
-  const getRequestedKbps = () =>
-    transcoder.requests.map(({ plan }) => plan.videoBitrateKbps);
-
-  return {
-    fileStore,
-    transcoder,
-    encoder,
-    progressEvents,
-    encodeVideo,
-    getFailureCode,
-    getRequestedKbps,
-  };
-}
 
 it("leaves one output, named after its source", async () => {
   const { encodeVideo, fileStore } = setUpEncoder(followPlan);
@@ -58,6 +13,13 @@ it("leaves one output, named after its source", async () => {
     path: OUTPUT_PATH,
     passCount: 1,
   });
+  expect(await fileStore.listFiles()).toEqual([SOURCE_PATH, OUTPUT_PATH]);
+});
+
+it("deletes the files that a killed process left under its attempt number", async () => {
+  const { encodeVideo, fileStore } = setUpEncoder(followPlan);
+  fileStore.writeFile("video-1/1/pass-2.mp4", { content: "", metadata: null });
+  await encodeVideo();
   expect(await fileStore.listFiles()).toEqual([SOURCE_PATH, OUTPUT_PATH]);
 });
 
@@ -108,93 +70,6 @@ describe("before encoding", () => {
   });
 });
 
-describe("a target size", () => {
-  it("corrects an oversized first pass to 96% of the limit", async () => {
-    const { encodeVideo } = setUpEncoder(missBitrateBy(1.25));
-    const { metadata, passCount } = await encodeVideo({ targetSizeMB: 10 });
-    expect(passCount).toBe(2);
-    expect(metadata.sizeBytes / 10e6).toBeCloseTo(0.96, 2);
-  });
-
-  it("fails after 3 passes when the encoder has a bitrate floor", async () => {
-    const { getFailureCode, transcoder } = setUpEncoder(async () => ({
-      videoBitrateKbps: 2000,
-    }));
-    expect(await getFailureCode({ targetSizeMB: 10 })).toBe(
-      "target_size_exceeded",
-    );
-    expect(transcoder.requests).toHaveLength(3);
-  });
-
-  it("accepts an output of exactly the limit", async () => {
-    const { encodeVideo } = setUpEncoder(async () => ({ sizeBytes: 10e6 }));
-    expect((await encodeVideo({ targetSizeMB: 10 })).passCount).toBe(1);
-  });
-
-  it("rejects an output one byte over the limit", async () => {
-    const { getFailureCode } = setUpEncoder(async () => ({
-      sizeBytes: 10e6 + 1,
-    }));
-    expect(await getFailureCode({ targetSizeMB: 10 })).toBe(
-      "target_size_exceeded",
-    );
-  });
-});
-
-describe("two-pass", () => {
-  it.each([
-    [
-      "is not used when off",
-      { bitrateKbps: 2000, twoPass: false },
-      1.25,
-      [2000],
-    ],
-    [
-      "lowers an oversized output",
-      { bitrateKbps: 2000, twoPass: true },
-      1.25,
-      [2000, 1606],
-    ],
-    [
-      "raises an undersized typed bitrate",
-      { bitrateKbps: 2000, twoPass: true },
-      0.8,
-      [2000, 2509],
-    ],
-    [
-      "at most doubles the bitrate",
-      { bitrateKbps: 2000, twoPass: true },
-      0.1,
-      [2000, 4000],
-    ],
-    ["keeps an undersized automatic bitrate", { twoPass: true }, 0.8, [2200]],
-    [
-      "keeps an output close to the plan",
-      { bitrateKbps: 2000, twoPass: true },
-      0.95,
-      [2000],
-    ],
-  ])("%s", async (_title, settings, ratio, expectedKbps) => {
-    const { encodeVideo, getRequestedKbps } = setUpEncoder(
-      missBitrateBy(ratio),
-    );
-    await encodeVideo(settings);
-    expect(getRequestedKbps()).toEqual(expectedKbps);
-  });
-
-  it("keeps the first output when the second breaks the limit", async () => {
-    const { encodeVideo } = setUpEncoder(missBitrateBy(0.5, 1));
-    const { metadata } = await encodeVideo({ targetSizeMB: 10, twoPass: true });
-    expect(metadata.videoBitrateKbps).toBe(576);
-  });
-
-  it("deletes the first pass's file", async () => {
-    const { encodeVideo, fileStore } = setUpEncoder(missBitrateBy(1.25));
-    await encodeVideo({ twoPass: true });
-    expect(await fileStore.listFiles()).toEqual([SOURCE_PATH, OUTPUT_PATH]);
-  });
-});
-
 it.each([
   [
     "an unreadable file of 28 bytes or without video",
@@ -229,6 +104,16 @@ describe("cancel", () => {
     encoder.cancel("video-1");
     expect(await failureCode).toBe("cancelled");
     expect(await fileStore.listFiles()).toEqual([SOURCE_PATH]);
+  });
+
+  it("applies while the output is being validated", async () => {
+    const { getFailureCode, encoder, transcoder } = setUpEncoder(followPlan);
+    const { probeVideo } = transcoder;
+    vi.spyOn(transcoder, "probeVideo").mockImplementation((uri) => {
+      encoder.cancel("video-1");
+      return probeVideo(uri);
+    });
+    expect(await getFailureCode()).toBe("cancelled");
   });
 
   it("prevents a transcode that has not started", async () => {

@@ -4,6 +4,7 @@ import {
   flushPromises,
   launchTestApp,
 } from "../../../dev/testing/createTestApp";
+import { failJob, startRun } from "./appActions";
 
 async function launchWithVideos(videoCount) {
   const app = await launchTestApp();
@@ -54,6 +55,16 @@ describe("the background task", () => {
     expect(app.services.backgroundTask.content).not.toBeNull();
   });
 
+  it("stays active until the results are stored", async () => {
+    const app = await launchWithVideos(1);
+    await app.startBatch();
+    vi.spyOn(app.services.storage, "write").mockReturnValue(
+      new Promise(() => {}),
+    );
+    await app.completeAllJobs();
+    expect(app.services.backgroundTask.content).not.toBeNull();
+  });
+
   it("shows the run's progress", async ({ onTestFinished }) => {
     vi.useFakeTimers();
     onTestFinished(() => vi.useRealTimers());
@@ -92,6 +103,44 @@ describe("the background task", () => {
     await app.startBatch();
     await app.completeAllJobs();
     expect(app.getStates()).toEqual(["done"]);
+  });
+});
+
+describe("an interruption", () => {
+  it("in the background requeues the video and waits", async () => {
+    const app = await startRun(2, { isPro: false });
+    app.services.device.setForeground(false);
+    await failJob(app, "clip-1.mp4", "interrupted");
+    expect(app.getStates()).toEqual(["queued", "queued"]);
+  });
+
+  it("in the background ends when the app returns", async () => {
+    const app = await startRun(2, { isPro: false });
+    app.services.device.setForeground(false);
+    await failJob(app, "clip-1.mp4", "interrupted");
+    app.services.device.setForeground(true);
+    await app.completeAllJobs();
+    expect(app.getStates()).toEqual(["done", "done"]);
+  });
+
+  it("reported only after the app returned restarts the video", async () => {
+    const app = await startRun(1);
+    app.services.device.setForeground(false);
+    app.services.device.setForeground(true);
+    await failJob(app, "clip-1.mp4", "interrupted");
+    expect(app.getVideo("clip-1.mp4")).toMatchObject({
+      state: "compressing",
+      attempts: 2,
+    });
+  });
+
+  it("in the foreground fails the video", async () => {
+    const app = await startRun(1);
+    await failJob(app, "clip-1.mp4", "interrupted");
+    expect(app.getVideo("clip-1.mp4")).toMatchObject({
+      state: "failed",
+      errorCode: "interrupted",
+    });
   });
 });
 

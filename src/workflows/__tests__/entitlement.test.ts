@@ -1,4 +1,4 @@
-import { expect, it, vi } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import {
   createTestApp,
   flushPromises,
@@ -79,21 +79,54 @@ it("ignores a restore whose answer predates a purchase", async () => {
   expect(isPro(app)).toBe(true);
 });
 
-it("compresses a 4K video again at full size once Pro is bought", async () => {
+it("unlocks Pro when a purchase succeeds after the timeout", async ({
+  onTestFinished,
+}) => {
+  vi.useFakeTimers();
+  onTestFinished(() => vi.useRealTimers());
   const app = await launchTestApp();
-  await app.importVideos([
-    { name: "4k.mp4", metadata: { width: 3840, height: 2160 } },
-    { name: "hd.mp4", metadata: { width: 1920, height: 1080 } },
-  ]);
-  app.applySettings({ resolutionMode: "original" });
-  await app.startBatch();
-  await app.completeAllJobs();
+  app.services.billing.mode = "hang";
+  const purchase = app.runtime.purchases.buyPro();
+  await vi.advanceTimersByTimeAsync(30_000);
+  app.services.billing.releaseRequests();
+  await purchase;
+  expect(isPro(app)).toBe(true);
+});
 
-  app.services.billing.grant();
-  await app.startBatch();
-  await app.completeAllJobs();
+describe("Compress again once Pro is bought", () => {
+  async function compressBeforeAndAfterPurchase(metadata) {
+    const app = await launchTestApp();
+    await app.importVideos([{ name: "a.mp4", metadata }]);
+    app.applySettings({ resolutionMode: "original" });
+    await app.startBatch();
+    await app.completeAllJobs();
+    app.services.billing.grant();
+    await app.startBatch();
+    await app.completeAllJobs();
+    return app;
+  }
 
-  expect(app.getVideo("4k.mp4").output.metadata.width).toBe(3840);
-  expect(app.getVideo("hd.mp4").attempts).toBe(1);
-  expect(app.stores.summary.getState().summary.outdatedCount).toBe(0);
+  it("gives a 4K video its full size", async () => {
+    const app = await compressBeforeAndAfterPurchase({
+      width: 3840,
+      height: 2160,
+    });
+    expect(app.getVideo("a.mp4").output.metadata.width).toBe(3840);
+  });
+
+  it("is not offered for that video afterwards", async () => {
+    const app = await compressBeforeAndAfterPurchase({
+      width: 3840,
+      height: 2160,
+    });
+    expect(app.stores.summary.getState().summary.outdatedCount).toBe(0);
+  });
+
+  it("skips a video within the free limit", async () => {
+    const app = await compressBeforeAndAfterPurchase({
+      width: 1920,
+      height: 1080,
+    });
+    expect(app.getVideo("a.mp4").attempts).toBe(1);
+  });
 });

@@ -104,6 +104,15 @@ it("names a full disk as the cause of a failed copy", async () => {
   expect(app.getVideo("a.mp4").errorCode).toBe("not_enough_storage");
 });
 
+it("imports a file that can be copied but not read for its fingerprint", async () => {
+  const app = await launchTestApp();
+  vi.spyOn(app.services.fileStore, "readFileStart").mockRejectedValue(
+    new Error("ESPIPE"),
+  );
+  await app.importVideos(["a.mp4"]);
+  expect(app.getStates()).toEqual(["ready"]);
+});
+
 describe("duplicates", () => {
   it("are recognized by asset id", async () => {
     const app = await launchTestApp();
@@ -144,6 +153,13 @@ describe("duplicates", () => {
     expect(
       await app.services.fileStore.hasFile(app.getVideo("a.mp4").sourcePath),
     ).toBe(true);
+  });
+
+  it("report a replaced copy as restored, not as skipped", async () => {
+    const app = await launchTestApp();
+    await app.importVideos(["a.mp4"]);
+    app.services.fileStore.clearCache();
+    await app.importVideos(["a.mp4"]);
     expect(getNotices(app)).toEqual([{ kind: "sourcesRestored", count: 1 }]);
   });
 

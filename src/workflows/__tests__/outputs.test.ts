@@ -54,14 +54,22 @@ describe("Save all", () => {
     expect(photoLibrary.savedUris).toEqual([]);
   });
 
-  it("includes an edited output that is not smaller", async () => {
-    const { saveAllVideos, photoLibrary } = await finishBatch(1, {
-      settings: { rotation: 90 },
-      output: { sizeBytes: 120e6 },
-    });
-    await saveAllVideos();
-    expect(photoLibrary.savedUris).toHaveLength(1);
-  });
+  it.each([
+    { rotation: 90 },
+    { trimEnd: 5 },
+    { removeAudio: true },
+    { saturation: 0 },
+  ])(
+    "includes an output edited with %j that is not smaller",
+    async (settings) => {
+      const { saveAllVideos, photoLibrary } = await finishBatch(1, {
+        settings,
+        output: { sizeBytes: 120e6 },
+      });
+      await saveAllVideos();
+      expect(photoLibrary.savedUris).toHaveLength(1);
+    },
+  );
 
   it("leaves a video that is removed meanwhile out of the report", async () => {
     const { app, saveAllVideos } = await finishBatch(3);
@@ -80,6 +88,18 @@ describe("Save all", () => {
     const { app, saveAllVideos } = await finishBatch(3);
     await Promise.all([saveAllVideos(), app.runtime.list.clearBatch()]);
     expect(app.stores.save.getState().saveAllReport).toBeNull();
+  });
+
+  it("saves two videos with one name from distinct files", async () => {
+    const app = await launchTestApp();
+    await app.importVideos([
+      { name: "a.mp4", assetId: "asset-1" },
+      { name: "a.mp4", assetId: "asset-2" },
+    ]);
+    await app.startBatch();
+    await app.completeAllJobs();
+    await app.runtime.outputs.saveAllVideos();
+    expect(new Set(app.services.photoLibrary.savedUris).size).toBe(2);
   });
 
   it("stops at a denial", async () => {
@@ -104,6 +124,15 @@ describe("an output's file after a save", () => {
     await saveVideo(video.id);
     expect(await fileStore.hasFile(video.output.path)).toBe(isKept);
   });
+});
+
+it("keeps the source's copy when it deletes a saved output", async () => {
+  const { app, video, saveVideo, fileStore } = await finishBatch(1);
+  app.stores.preferences
+    .getState()
+    .updatePreferences({ deleteOutputAfterSave: true });
+  await saveVideo(video.id);
+  expect(await fileStore.hasFile(video.sourcePath)).toBe(true);
 });
 
 describe("Share", () => {

@@ -43,9 +43,9 @@ const ACTIONS = {
     selectJob(app, index)?.fail(selectItem(FAILURE_CODES, index)),
   revoke: (app) => app.services.billing.revoke(),
   grant: (app) => app.services.billing.grant(),
-  lowPower: (app, index) =>
+  setLowPowerMode: (app, index) =>
     app.services.device.setLowPowerMode(index % 2 === 0),
-  foreground: (app, index) =>
+  setForeground: (app, index) =>
     app.services.device.setForeground(index % 2 === 0),
 };
 

@@ -64,6 +64,16 @@ describe("photos", () => {
     ]);
   });
 
+  it("asks for the download of a video that is only in iCloud", async () => {
+    launchImageLibraryAsync.mockResolvedValue({ assets: [ASSET] });
+
+    await picker.pickVideos("photos");
+
+    expect(launchImageLibraryAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ shouldDownloadFromNetwork: true }),
+    );
+  });
+
   it("takes a missing name and size from the copy", async () => {
     launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: COPY_URI }] });
 

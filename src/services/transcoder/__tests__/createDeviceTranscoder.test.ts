@@ -132,6 +132,12 @@ describe("on iOS", () => {
     });
   });
 
+  it("makes the library remove the audio when the plan has none", async () => {
+    await transcode({ ...REQUEST, plan: createPlan({ removeAudio: true }) });
+
+    expect(Video.compress.mock.lastCall[1].stripAudio).toBe(true);
+  });
+
   it("moves the library's result to the output URI", async () => {
     await transcode();
 

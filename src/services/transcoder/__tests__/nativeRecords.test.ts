@@ -41,6 +41,12 @@ describe("toTranscodeOptions", () => {
     });
   });
 
+  it("asks for the location's removal when the plan does not keep it", () => {
+    const plan = createPlan({ keepLocation: false }, { hasLocation: true });
+
+    expect(toTranscodeOptions({ ...REQUEST, plan }).keepLocation).toBe(false);
+  });
+
   it("rounds a corrected bitrate to an integer", () => {
     const plan = { ...createPlan(), videoBitrateKbps: 1234.5678 };
 

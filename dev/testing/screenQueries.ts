@@ -4,9 +4,13 @@ import { actAndFlush } from "./renderApp";
 
 type Queries = Pick<typeof screen, "getByRole">;
 
+export function getButton(name: string, scope: Queries = screen) {
+  return scope.getByRole("button", { name });
+}
+
 /** Presses the button with this exact name, and waits for the work that it starts. */
 export async function pressButton(name: string, scope: Queries = screen) {
-  await userEvent.press(scope.getByRole("button", { name }));
+  await userEvent.press(getButton(name, scope));
   await actAndFlush();
 }
 

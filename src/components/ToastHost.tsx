@@ -1,4 +1,6 @@
-import { useState, type ReactNode } from "react";
+import Crown from "lucide-react-native/icons/crown";
+import X from "lucide-react-native/icons/x";
+import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,11 +12,18 @@ import { useNotices } from "../hooks/useStores";
 import { useTranslator } from "../hooks/useTranslator";
 import type { Translate } from "../i18n/catalog";
 import type { Notice } from "../store/noticeStore";
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "../theme/tokens";
+import { RADIUS, SPACING } from "../theme/tokens";
+import { ActionButton } from "./ActionButton";
+import { AppIcon } from "./AppIcon";
+import { AppText } from "./AppText";
 import { FooterHeightContext } from "./ScreenFooter";
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
+/** A change of screen within this time may be part of the action that caused the notice. */
+const MIN_DURATION_MS = 1000;
+
+const renderCloseIcon = () => <AppIcon icon={X} color="background" size={18} />;
 
 function getNoticeMessage(notice: Notice, translate: Translate): string {
   switch (notice.kind) {
@@ -54,11 +63,20 @@ function Toast({ notice, isVisible, footerHeight }: ToastProps) {
 
   const isUpsell =
     notice.kind === "batchLimitReached" || notice.kind === "runLimited";
-  const upgradeAction = {
-    label: translate("common.goPro"),
-    contentStyle: styles.action,
-    onPress: () => navigation.navigate("Upgrade"),
-  };
+
+  useEffect(() => {
+    const shownAtMs = Date.now();
+    return navigation.addListener("state", () => {
+      if (isVisible && Date.now() - shownAtMs >= MIN_DURATION_MS) {
+        dismissNotice();
+      }
+    });
+  }, [dismissNotice, isVisible, navigation]);
+
+  function handleUpgrade() {
+    dismissNotice();
+    navigation.navigate("Upgrade");
+  }
 
   return (
     <Snackbar
@@ -69,13 +87,25 @@ function Toast({ notice, isVisible, footerHeight }: ToastProps) {
           ? SHORT_DURATION_MS
           : LONG_DURATION_MS
       }
-      action={isUpsell ? upgradeAction : undefined}
+      icon={renderCloseIcon}
+      iconAccessibilityLabel={translate("common.dismiss")}
+      onIconPress={dismissNotice}
       onDismiss={dismissNotice}
       elevation={0}
       wrapperStyle={{ paddingBottom: Math.max(footerHeight, insets.bottom) }}
       style={styles.toast}
     >
-      {message}
+      <AppText color="background">{message}</AppText>
+      {/* Paper's own action, beside the text, would leave it a third of a small screen. */}
+      {isUpsell && (
+        <ActionButton
+          isCompact
+          icon={Crown}
+          label={translate("common.goPro")}
+          onPress={handleUpgrade}
+          style={styles.action}
+        />
+      )}
     </Snackbar>
   );
 }
@@ -111,5 +141,5 @@ export function ToastHost({ children }: ToastHostProps) {
 
 const styles = StyleSheet.create({
   toast: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.control },
-  action: { minHeight: MIN_TOUCH_SIZE },
+  action: { alignSelf: "flex-start", marginTop: SPACING.sm },
 });

@@ -1,8 +1,9 @@
-import { screen, userEvent, within } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
 
 import { createVideoNames } from "../../../dev/testing/createTestApp";
 import { actAndFlush, renderApp } from "../../../dev/testing/renderApp";
+import { getButton, pressButton } from "../../../dev/testing/screenQueries";
 
 beforeEach(() => {
   vi.useFakeTimers({ shouldAdvanceTime: true });
@@ -27,6 +28,35 @@ describe("ToastHost", () => {
     await waitForToastTimeout();
 
     expect(screen.queryByText("1 already in list")).toBeNull();
+  });
+
+  it("dismisses a notice with its close button", async () => {
+    const app = await renderApp({ videos: createVideoNames(7) });
+
+    await pressButton("Dismiss");
+
+    expect(app.stores.notices.getState().notices).toEqual([]);
+  });
+
+  it("dismisses a notice when the user opens another screen", async () => {
+    const app = await renderApp({ videos: createVideoNames(7) });
+    await actAndFlush(() => vi.advanceTimersByTimeAsync(1000));
+
+    await app.navigate("Stats");
+
+    expect(app.stores.notices.getState().notices).toEqual([]);
+  });
+
+  it("keeps a notice that appears together with a change of screen", async () => {
+    const app = await renderApp();
+    const { showNotice } = app.stores.notices.getState();
+
+    await actAndFlush(() => {
+      showNotice({ kind: "stillUnreadable", count: 1 });
+      fireEvent.press(getButton("Stats"));
+    });
+
+    expect(app.stores.notices.getState().notices).toHaveLength(1);
   });
 
   it("shows a second notice after the first", async () => {
@@ -63,11 +93,7 @@ describe("ToastHost", () => {
   it("opens Upgrade from the free limit's toast", async () => {
     const app = await renderApp({ videos: createVideoNames(7) });
 
-    await userEvent.press(
-      within(screen.getByTestId("toast")).getByRole("button", {
-        name: "Go Pro",
-      }),
-    );
+    await pressButton("Go Pro", within(screen.getByTestId("toast")));
 
     expect(app.getRouteName()).toBe("Upgrade");
   });

@@ -13,6 +13,7 @@ export const en = {
     back: "Back",
     cancel: "Cancel",
     close: "Close",
+    dismiss: "Dismiss",
     goPro: "Go Pro",
     notNow: "Not now",
     openSettings: "Open Settings",

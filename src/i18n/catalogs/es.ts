@@ -7,6 +7,7 @@ export const es: Catalog<"one"> = {
     back: "Atrás",
     cancel: "Cancelar",
     close: "Cerrar",
+    dismiss: "Descartar",
     goPro: "Hazte Pro",
     notNow: "Ahora no",
     openSettings: "Abrir Ajustes",

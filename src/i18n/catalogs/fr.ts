@@ -10,6 +10,7 @@ export const fr: Catalog<"one"> = {
     back: "Retour",
     cancel: "Annuler",
     close: "Fermer",
+    dismiss: "Ignorer",
     goPro: "Passer à Pro",
     notNow: "Plus tard",
     openSettings: "Ouvrir Réglages",

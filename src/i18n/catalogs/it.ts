@@ -7,6 +7,7 @@ export const it: Catalog<"one"> = {
     back: "Indietro",
     cancel: "Annulla",
     close: "Chiudi",
+    dismiss: "Ignora",
     goPro: "Passa a Pro",
     notNow: "Non ora",
     openSettings: "Apri Impostazioni",

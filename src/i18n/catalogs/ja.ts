@@ -7,6 +7,7 @@ export const ja: Catalog = {
     back: "戻る",
     cancel: "キャンセル",
     close: "閉じる",
+    dismiss: "メッセージを閉じる",
     goPro: "Proにする",
     notNow: "今はしない",
     openSettings: "設定を開く",

@@ -10,6 +10,7 @@ export const ro: Catalog<"one" | "few"> = {
     back: "Înapoi",
     cancel: "Anulează",
     close: "Închide",
+    dismiss: "Închide mesajul",
     goPro: "Treci la Pro",
     notNow: "Nu acum",
     openSettings: "Deschide Setări",

@@ -7,6 +7,7 @@ export const zhHans: Catalog = {
     back: "返回",
     cancel: "取消",
     close: "关闭",
+    dismiss: "关闭提示",
     goPro: "升级 Pro",
     notNow: "以后再说",
     openSettings: "打开设置",

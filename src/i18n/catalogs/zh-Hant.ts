@@ -7,6 +7,7 @@ export const zhHant: Catalog = {
     back: "返回",
     cancel: "取消",
     close: "關閉",
+    dismiss: "關閉提示",
     goPro: "升級 Pro",
     notNow: "稍後再說",
     openSettings: "開啟設定",

@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import { use, useEffect, type ReactNode } from "react";
 import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from "react-native";
 import { Modal, Portal } from "react-native-paper";
@@ -11,6 +12,9 @@ import { useTranslator } from "../hooks/useTranslator";
 import { useAppTheme } from "../theme/themes";
 import { RADIUS, SPACING } from "../theme/tokens";
 import { AppText } from "./AppText";
+import { OpenDialogCountContext } from "./DialogHost";
+
+const MAX_WIDTH = 420;
 
 interface AppDialogProps {
   isVisible: boolean;
@@ -35,6 +39,17 @@ export function AppDialog({
 }: AppDialogProps) {
   const { palette } = useAppTheme();
   const { translate } = useTranslator();
+  const setOpenCount = use(OpenDialogCountContext);
+  const margin = isAtBottom ? SPACING.md : SPACING.xl;
+  // Not `maxWidth`, which Paper applies on iOS to only one of the surface's two layers.
+  const width = Math.min(useWindowDimensions().width - 2 * margin, MAX_WIDTH);
+
+  useEffect(() => {
+    if (isVisible) {
+      setOpenCount?.((count) => count + 1);
+      return () => setOpenCount?.((count) => count - 1);
+    }
+  }, [isVisible, setOpenCount]);
 
   return (
     <Portal>
@@ -44,10 +59,15 @@ export function AppDialog({
             visible={isVisible}
             onDismiss={onDismiss}
             overlayAccessibilityLabel={translate("common.close")}
-            style={[styles.wrapper, isAtBottom && styles.bottomWrapper]}
+            style={[
+              styles.wrapper,
+              { padding: margin },
+              isAtBottom && styles.bottomWrapper,
+            ]}
             contentContainerStyle={[
               styles.dialog,
               {
+                width,
                 backgroundColor: palette.surface,
                 borderColor: palette.outline,
               },
@@ -78,11 +98,9 @@ export function AppDialog({
 
 const styles = StyleSheet.create({
   layer: { flex: 1, pointerEvents: "box-none" },
-  wrapper: { alignItems: "center", padding: SPACING.xl },
-  bottomWrapper: { justifyContent: "flex-end", padding: SPACING.md },
+  wrapper: { alignItems: "center" },
+  bottomWrapper: { justifyContent: "flex-end" },
   dialog: {
-    width: "100%",
-    maxWidth: 400,
     flexShrink: 1,
     borderWidth: 1,
     borderRadius: RADIUS.dialog,

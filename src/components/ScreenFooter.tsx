@@ -42,7 +42,8 @@ export function ScreenFooter({ children, isPlain }: ScreenFooterProps) {
       style={[
         styles.footer,
         {
-          paddingBottom: Math.max(insets.bottom, SPACING.md),
+          // The gap keeps the buttons off the keyboard and Android's navigation bar.
+          paddingBottom: Math.max(insets.bottom + SPACING.sm, SPACING.md),
           paddingLeft: insets.left + SPACING.lg,
           paddingRight: insets.right + SPACING.lg,
         },

@@ -4,8 +4,8 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
-import { Portal } from "react-native-paper";
 
+import { DialogHost } from "../components/DialogHost";
 import { ToastHost } from "../components/ToastHost";
 import { ConfigureScreen } from "../screens/Configure/ConfigureScreen";
 import { HomeScreen } from "../screens/Home/HomeScreen";
@@ -20,6 +20,9 @@ import type { RouteParams } from "../types/routes";
 import { useResultsRequest } from "./useResultsRequest";
 
 const Stack = createNativeStackNavigator<RouteParams>();
+
+/** From iOS 26, a drag to the right anywhere leaves the screen, also one that starts on a slider. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
 export function AppStack() {
   const theme = useAppTheme();
@@ -39,23 +42,31 @@ export function AppStack() {
       onStateChange={handleRouteChange}
     >
       {/* PaperProvider's own host is outside the error boundary. */}
-      <Portal.Host>
+      <DialogHost>
         <ToastHost>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Home" component={HomeScreen} />
-            <Stack.Screen name="VideoDetail" component={VideoDetailScreen} />
+            <Stack.Screen
+              name="VideoDetail"
+              component={VideoDetailScreen}
+              options={EDGE_SWIPE_ONLY}
+            />
             <Stack.Screen name="Presets" component={PresetsScreen} />
             <Stack.Screen name="Stats" component={StatsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             {/* Not native modals, which would cover dialogs and toasts on iOS. */}
             <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>
-              <Stack.Screen name="Configure" component={ConfigureScreen} />
+              <Stack.Screen
+                name="Configure"
+                component={ConfigureScreen}
+                options={EDGE_SWIPE_ONLY}
+              />
               <Stack.Screen name="Results" component={ResultsScreen} />
               <Stack.Screen name="Upgrade" component={UpgradeScreen} />
             </Stack.Group>
           </Stack.Navigator>
         </ToastHost>
-      </Portal.Host>
+      </DialogHost>
     </NavigationContainer>
   );
 }

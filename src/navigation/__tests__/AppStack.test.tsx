@@ -1,4 +1,3 @@
-import { screen, userEvent } from "@testing-library/react-native";
 import { describe, expect, it } from "vitest";
 
 import { launchTestApp } from "../../../dev/testing/createTestApp";
@@ -7,6 +6,7 @@ import {
   renderApp,
   renderTestApp,
 } from "../../../dev/testing/renderApp";
+import { pressButton } from "../../../dev/testing/screenQueries";
 
 async function renderRunningBatch() {
   const app = await renderApp({ videos: ["beach.mp4"] });
@@ -22,7 +22,7 @@ describe("the header", () => {
     const app = await renderApp();
     await app.navigate(routeName);
 
-    await userEvent.press(screen.getByRole("button", { name: buttonName }));
+    await pressButton(buttonName);
 
     expect(app.getRouteName()).toBe("Home");
   });

@@ -1,7 +1,12 @@
-import { screen, userEvent, within } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { describe, expect, it } from "vitest";
 
 import { renderApp } from "../../../../dev/testing/renderApp";
+import {
+  getButton,
+  pressButton,
+  withinDialog,
+} from "../../../../dev/testing/screenQueries";
 
 /** Each video saves 80 MB. */
 async function renderStats(videos = ["beach.mp4", "trail.mp4"]) {
@@ -12,10 +17,8 @@ async function renderStats(videos = ["beach.mp4", "trail.mp4"]) {
 }
 
 async function answerResetDialog(name) {
-  await userEvent.press(screen.getByRole("button", { name: "Reset" }));
-  await userEvent.press(
-    within(screen.getByTestId("dialog")).getByRole("button", { name }),
-  );
+  await pressButton("Reset");
+  await pressButton(name, withinDialog());
 }
 
 describe("Stats", () => {
@@ -36,7 +39,15 @@ describe("Stats", () => {
   it("disables Reset before the first video", async () => {
     await renderStats([]);
 
-    expect(screen.getByRole("button", { name: "Reset" })).toBeDisabled();
+    expect(getButton("Reset")).toBeDisabled();
+  });
+
+  it("hides the totals from screen readers while the confirmation is open", async () => {
+    await renderStats();
+
+    await pressButton("Reset");
+
+    expect(screen.queryByTestId("total-saved")).toBeNull();
   });
 
   it("resets the totals after a confirmation", async () => {

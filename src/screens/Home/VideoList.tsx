@@ -10,6 +10,7 @@ import type { VideoItem } from "../../types/video";
 import { BatchPanel } from "./BatchPanel";
 import { ListHeading } from "./ListHeading";
 import { RemovableRow } from "./RemovableRow";
+import { SlidingCell } from "./SlidingCell";
 
 const getVideoKey = (videoId: string) => videoId;
 
@@ -47,6 +48,7 @@ export function VideoList({ onAdd, onClear, onRemove }: VideoListProps) {
         data={videoIds}
         keyExtractor={getVideoKey}
         renderItem={renderRow}
+        CellRendererComponent={SlidingCell}
         ListHeaderComponent={
           <>
             {!isPanelPinned && <BatchPanel onAdd={onAdd} />}

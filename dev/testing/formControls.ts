@@ -1,15 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { actAndFlush } from "./renderApp";
-
-export function getButton(name: string) {
-  return screen.getByRole("button", { name });
-}
-
-export function pressButton(name: string) {
-  return actAndFlush(() => fireEvent.press(getButton(name)));
-}
-
 /** `groupLabel` tells apart options with one name, such as "Original". */
 export function getOption(name: string, groupLabel?: string) {
   const [option] = screen

@@ -4,13 +4,12 @@ import { describe, expect, it } from "vitest";
 import { createVideoNames } from "../../../../dev/testing/createTestApp";
 import {
   fillField,
-  getButton,
   getOption,
-  pressButton,
   selectOption,
   typeText,
 } from "../../../../dev/testing/formControls";
 import { renderApp } from "../../../../dev/testing/renderApp";
+import { getButton, pressButton } from "../../../../dev/testing/screenQueries";
 
 const TARGET_FIELD = "Target size in MB";
 

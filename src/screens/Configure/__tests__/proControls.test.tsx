@@ -5,12 +5,11 @@ import { describe, expect, it } from "vitest";
 import { createSettings } from "../../../../dev/fixtures";
 import {
   fillField,
-  getButton,
   getOption,
-  pressButton,
   selectOption,
 } from "../../../../dev/testing/formControls";
 import { actAndFlush, renderApp } from "../../../../dev/testing/renderApp";
+import { getButton, pressButton } from "../../../../dev/testing/screenQueries";
 
 const START_FIELD = "Trim start in seconds";
 const END_FIELD = "Trim end in seconds";

@@ -4,7 +4,7 @@ import { beforeAll, describe, expect, it } from "vitest";
 import { mockListLayout } from "../../../../dev/testing/mockListLayout";
 import { actAndFlush, renderApp } from "../../../../dev/testing/renderApp";
 import { getRow, withinRow } from "../../../../dev/testing/screenQueries";
-import { errors } from "../../../i18n/en/errors";
+import { en } from "../../../i18n/catalogs/en";
 import { VIDEO_ERROR_CODES } from "../../../types/errors";
 
 beforeAll(mockListLayout);
@@ -86,7 +86,7 @@ describe("a failed row", () => {
   it.each(VIDEO_ERROR_CODES)("explains %s", async (errorCode) => {
     await renderFinishedVideo((job) => job.fail(errorCode));
 
-    const { title, hint } = errors.video[errorCode];
+    const { title, hint } = en.errors.video[errorCode];
     expect(withinRow(NAME).getByText(title)).toBeOnTheScreen();
     expect(withinRow(NAME).getByText(hint)).toBeOnTheScreen();
   });

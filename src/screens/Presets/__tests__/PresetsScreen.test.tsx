@@ -3,13 +3,12 @@ import { describe, expect, it } from "vitest";
 
 import { createSettings } from "../../../../dev/fixtures";
 import {
-  getButton,
   getOption,
-  pressButton,
   selectOption,
   typeText,
 } from "../../../../dev/testing/formControls";
 import { actAndFlush, renderApp } from "../../../../dev/testing/renderApp";
+import { getButton, pressButton } from "../../../../dev/testing/screenQueries";
 
 /** A Pro app with the presets "Family" (25 MB) and "Work" (8 MB). */
 async function renderWithPresets(routeName: "Configure" | "Presets") {

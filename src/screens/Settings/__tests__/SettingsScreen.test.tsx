@@ -2,7 +2,9 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { describe, expect, it } from "vitest";
 
 import { createTestApp } from "../../../../dev/testing/createTestApp";
+import { selectOption } from "../../../../dev/testing/formControls";
 import { actAndFlush, renderTestApp } from "../../../../dev/testing/renderApp";
+import { pressButton } from "../../../../dev/testing/screenQueries";
 
 async function renderSettings({
   isPro = false,
@@ -15,18 +17,13 @@ async function renderSettings({
   return app;
 }
 
-async function pressControl(name, role = "button") {
-  await userEvent.press(screen.getByRole(role, { name }));
-  await actAndFlush();
-}
-
 const getPreferences = (app) => app.stores.preferences.getState().preferences;
 
 describe("Pro", () => {
   it("opens Upgrade from the card", async () => {
     const app = await renderSettings();
 
-    await pressControl("Get Slimreel Pro");
+    await pressButton("Get Slimreel Pro");
 
     expect(app.getRouteName()).toBe("Upgrade");
   });
@@ -43,7 +40,7 @@ describe("Pro", () => {
   ])("makes My presets open %s when isPro is %s", async (routeName, isPro) => {
     const app = await renderSettings({ isPro });
 
-    await pressControl("My presets");
+    await pressButton("My presets");
 
     expect(app.getRouteName()).toBe(routeName);
   });
@@ -53,13 +50,22 @@ describe("the language list", () => {
   it("has the system default and 8 languages", async () => {
     await renderSettings();
 
-    await pressControl("Language");
+    await pressButton("Language");
 
     expect(screen.getAllByRole("radio")).toHaveLength(9);
     expect(screen.getByRole("radio", { name: "System default" })).toBeChecked();
   });
 
-  it("applies a language at once", async () => {
+  it("translates the open screen at once", async () => {
+    await renderSettings();
+    await pressButton("Language");
+
+    selectOption("Română");
+
+    expect(screen.getByText("Setări")).toBeOnTheScreen();
+  });
+
+  it("formats numbers in the chosen language", async () => {
     const app = await renderSettings();
     await actAndFlush(() =>
       app.stores.stats.setState({
@@ -67,8 +73,8 @@ describe("the language list", () => {
       }),
     );
 
-    await pressControl("Language");
-    await pressControl("Français", "radio");
+    await pressButton("Language");
+    selectOption("Français");
     await app.navigate("Stats");
 
     expect(screen.getByTestId("total-saved")).toHaveTextContent(/^1,5/);
@@ -76,11 +82,11 @@ describe("the language list", () => {
 
   it("returns to the system default", async () => {
     const app = await renderSettings();
-    await pressControl("Language");
-    await pressControl("English", "radio");
+    await pressButton("Language");
+    selectOption("English");
 
-    await pressControl("Language");
-    await pressControl("System default", "radio");
+    await pressButton("Language");
+    selectOption("System default");
 
     expect(getPreferences(app).language).toBeNull();
   });
@@ -90,7 +96,7 @@ describe("notifications", () => {
   it("prompt when the user was not asked yet", async () => {
     await renderSettings();
 
-    await pressControl("Not asked yet");
+    await pressButton("Not asked yet");
 
     expect(screen.getByText("Allowed")).toBeOnTheScreen();
   });
@@ -100,7 +106,7 @@ describe("notifications", () => {
     async (permission) => {
       const app = await renderSettings({ permission });
 
-      await pressControl("Notifications");
+      await pressButton("Notifications");
 
       expect(app.services.device.openedSettingsCount).toBe(1);
     },
@@ -120,7 +126,9 @@ describe("storage and About", () => {
   it("turns on deleting outputs after saving", async () => {
     const app = await renderSettings();
 
-    await pressControl("Delete outputs after saving", "switch");
+    await userEvent.press(
+      screen.getByRole("switch", { name: "Delete outputs after saving" }),
+    );
 
     expect(getPreferences(app).deleteOutputAfterSave).toBe(true);
   });
@@ -128,7 +136,7 @@ describe("storage and About", () => {
   it("explains privacy", async () => {
     await renderSettings();
 
-    await pressControl("Privacy");
+    await pressButton("Privacy");
 
     expect(screen.getByText("Videos stay on your phone")).toBeOnTheScreen();
   });

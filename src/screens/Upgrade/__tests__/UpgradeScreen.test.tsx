@@ -1,7 +1,8 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { afterEach, describe, expect, it, vi } from "vitest";
 
 import { actAndFlush, renderApp } from "../../../../dev/testing/renderApp";
+import { pressButton } from "../../../../dev/testing/screenQueries";
 
 const BUY_LABEL = "Buy · $4.99";
 const ERROR_TITLE = "Store unreachable, try later";
@@ -16,11 +17,6 @@ async function renderUpgrade({ mode = "succeed", isPro = false } = {}) {
     billing: app.services.billing,
     getIsPro: () => app.stores.purchase.getState().entitlement.isPro,
   };
-}
-
-async function pressButton(name) {
-  await userEvent.press(screen.getByRole("button", { name }));
-  await actAndFlush();
 }
 
 async function renderPurchase(mode) {

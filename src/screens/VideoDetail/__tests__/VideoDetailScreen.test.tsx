@@ -2,13 +2,8 @@ import { screen } from "@testing-library/react-native";
 import { describe, expect, it } from "vitest";
 
 import { actAndFlush } from "../../../../dev/testing/renderApp";
-import {
-  getPane,
-  NAME,
-  pressButton,
-  renderDetail,
-  renderDoneDetail,
-} from "./renderDetail";
+import { pressButton } from "../../../../dev/testing/screenQueries";
+import { getPane, NAME, renderDetail, renderDoneDetail } from "./renderDetail";
 
 describe("the figures", () => {
   it("acceptance check 9: 100 MB compressed to 20 MB shows 5.0:1 and 80 MB saved, and adds 80 MB to Stats", async () => {

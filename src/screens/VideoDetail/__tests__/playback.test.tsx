@@ -3,13 +3,8 @@ import { afterEach, describe, expect, it, vi } from "vitest";
 
 import { getVideoPlayers } from "../../../../dev/testing/expoVideoMock";
 import { actAndFlush } from "../../../../dev/testing/renderApp";
-import {
-  getPane,
-  NAME,
-  pressButton,
-  renderDetail,
-  renderDoneDetail,
-} from "./renderDetail";
+import { pressButton } from "../../../../dev/testing/screenQueries";
+import { getPane, NAME, renderDetail, renderDoneDetail } from "./renderDetail";
 
 const PORTRAIT = { width: 1080, height: 1920 };
 

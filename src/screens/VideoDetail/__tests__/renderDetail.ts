@@ -1,4 +1,4 @@
-import { screen, userEvent, within } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 
 import { getVideoPlayers } from "../../../../dev/testing/expoVideoMock";
 import { actAndFlush, renderApp } from "../../../../dev/testing/renderApp";
@@ -51,12 +51,4 @@ export async function renderDoneDetail(options: DetailOptions = {}) {
 
 export function getPane(playerRole: "original" | "output") {
   return within(screen.getByTestId(`${playerRole}-pane`));
-}
-
-export async function pressButton(
-  name: string,
-  container: Pick<typeof screen, "getByRole"> = screen,
-) {
-  await userEvent.press(container.getByRole("button", { name }));
-  await actAndFlush();
 }

@@ -1,3 +1,0 @@
-import { en } from "../catalogs/en";
-
-export const { errors } = en;

@@ -1,4 +1,5 @@
 import path from "node:path";
+import pLimit from "p-limit";
 import type { Browser, Page } from "playwright-core";
 
 import { launchBrowser } from "../harness/launchBrowser";
@@ -10,6 +11,8 @@ import { SCENARIOS } from "./scenarios";
 
 /** Longer than the app's longest entrance animation. */
 const ANIMATION_DELAY_MS = 1000;
+/** A page spends much of its time waiting for animations. */
+const PAGE_CONCURRENCY = 3;
 
 const options = parseOptions();
 
@@ -54,27 +57,31 @@ async function captureScenario(
   return [...failures, ...new Set(consoleProblems)];
 }
 
+function reportCapture(outputPath: string, problems: string[]) {
+  console.log(`${problems.length > 0 ? "FAIL" : "ok  "} ${outputPath}`);
+  for (const problem of problems) {
+    console.error(`     ${problem}`);
+    process.exitCode = 1;
+  }
+}
+
 async function captureScenarios(url: string, scenarios: typeof SCENARIOS) {
   const browser = await launchBrowser();
+  const captures = scenarios.flatMap((scenario) =>
+    options.themes.map((theme) => ({ scenario, theme })),
+  );
   try {
-    for (const scenario of scenarios) {
-      for (const theme of options.themes) {
+    await pLimit(PAGE_CONCURRENCY).map(
+      captures,
+      async ({ scenario, theme }) => {
         const fileName = `${scenario.name}-${theme}.png`;
         const outputPath = path.join(options.outputDirectory, fileName);
-        const problems = await captureScenario(
-          browser,
-          url,
-          scenario,
-          theme,
+        reportCapture(
           outputPath,
+          await captureScenario(browser, url, scenario, theme, outputPath),
         );
-        console.log(`${problems.length > 0 ? "FAIL" : "ok  "} ${outputPath}`);
-        for (const problem of problems) {
-          console.error(`     ${problem}`);
-          process.exitCode = 1;
-        }
-      }
-    }
+      },
+    );
   } finally {
     await browser.close();
   }

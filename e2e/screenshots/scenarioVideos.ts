@@ -24,3 +24,9 @@ export const PHONE_VIDEOS = [
   createVideo("First snow.mp4", [3840, 2160], 38, 224),
   createVideo("Night sky.mp4", [1080, 1920], 65, 141),
 ];
+
+export const LONG_NAME_VIDEOS = [
+  "Screen_Recording_20250614_183022_Video_Player_final_export_v2.mp4",
+  "Grandparents' golden anniversary, speeches and first dance (part 2).mov",
+  "家族旅行の思い出・北海道の富良野でラベンダー畑を歩いた日の記録.mp4",
+] as const;

@@ -1,7 +1,7 @@
 import type { TestVideo } from "../../../dev/testing/createTestApp";
 import { VIDEO_ERROR_CODES } from "../../../src/types/errors";
 import type { Scenario } from "../createScenarioContext";
-import { PHONE_VIDEOS } from "../scenarioVideos";
+import { LONG_NAME_VIDEOS, PHONE_VIDEOS } from "../scenarioVideos";
 
 type Context = Parameters<Scenario>[0];
 
@@ -96,6 +96,16 @@ export const home: Record<string, Scenario> = {
 
   async ready({ launch }) {
     await launch({ videos: PHONE_VIDEOS });
+  },
+
+  async "long-names"(context) {
+    await context.launch({ isPro: true, videos: [...LONG_NAME_VIDEOS] });
+    await context.run(async (app) => {
+      await app.startBatch();
+      const [firstJob, secondJob] = app.services.encoder.getActiveJobs();
+      firstJob?.complete();
+      secondJob?.fail("not_enough_storage");
+    });
   },
 
   async "already-small"({ launch }) {

@@ -2,6 +2,7 @@ import type { SaveErrorCode } from "../../../src/types/errors";
 import type { VideoMetadata } from "../../../src/types/media";
 import type { CompressionSettings } from "../../../src/types/settings";
 import type { Scenario } from "../createScenarioContext";
+import { LONG_NAME_VIDEOS } from "../scenarioVideos";
 
 const NAME = "IMG_4107.MOV";
 
@@ -73,6 +74,12 @@ export const videoDetail: Record<string, Scenario> = {
   saved: createSaveScenario(null),
   saveFailed: createSaveScenario("not_enough_storage"),
   accessDenied: createSaveScenario("access_denied"),
+
+  async longName({ launch, pressRow }) {
+    const [name] = LONG_NAME_VIDEOS;
+    await launch({ videos: [name] });
+    await pressRow(name);
+  },
 
   async compressing(context) {
     await openCompressing(context);

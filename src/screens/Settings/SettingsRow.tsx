@@ -1,11 +1,14 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
 import { AppIcon } from "../../components/AppIcon";
 import { AppText } from "../../components/AppText";
 import { SPACING } from "../../theme/tokens";
+
+/** At a font scale of 1. A badge that leaves less moves below the text. */
+const MIN_DESCRIPTION_WIDTH = 160;
 
 interface SettingsRowProps {
   /** An icon or the logo. */
@@ -14,6 +17,7 @@ interface SettingsRowProps {
   isLabelStrong?: boolean;
   description?: string;
   value?: string;
+  /** Replaces the chevron. */
   badge?: ReactNode;
   /** Without it the row only informs. */
   onPress?: () => void;
@@ -29,28 +33,36 @@ export function SettingsRow({
   badge,
   onPress,
 }: SettingsRowProps) {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <View accessible={!onPress} style={styles.row}>
       {leading}
-      <View style={styles.text}>
-        <View style={styles.labelLine}>
+      <View style={styles.content}>
+        <View
+          style={[
+            styles.text,
+            description !== undefined && {
+              flexBasis: MIN_DESCRIPTION_WIDTH * fontScale,
+            },
+          ]}
+        >
           <AppText variant={isLabelStrong ? "bodyStrong" : "body"}>
             {label}
           </AppText>
-          {value !== undefined && (
+          {description !== undefined && (
             <AppText variant="caption" color="textSecondary">
-              {value}
+              {description}
             </AppText>
           )}
-          {badge}
         </View>
-        {description !== undefined && (
+        {value !== undefined && (
           <AppText variant="caption" color="textSecondary">
-            {description}
+            {value}
           </AppText>
         )}
+        {badge}
       </View>
-      {onPress && (
+      {onPress && !badge && (
         <AppIcon icon={ChevronRight} color="textSecondary" size={18} />
       )}
     </View>
@@ -74,13 +86,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  text: { flex: 1, gap: 2 },
-  labelLine: {
+  content: {
+    flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
     columnGap: SPACING.sm,
-    rowGap: 2,
+    rowGap: SPACING.xs,
   },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

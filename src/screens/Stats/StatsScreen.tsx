@@ -4,16 +4,13 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ActionButton } from "../../components/ActionButton";
-import { AppText } from "../../components/AppText";
 import { ConfirmationDialog } from "../../components/ConfirmationDialog";
-import { GradientFill } from "../../components/GradientFill";
 import { HeaderBar } from "../../components/HeaderBar";
 import { ScreenFrame } from "../../components/ScreenFrame";
-import { SectionLabel } from "../../components/SectionLabel";
 import { useStats } from "../../hooks/useStores";
 import { useTranslator } from "../../hooks/useTranslator";
-import { GRADIENTS } from "../../theme/palettes";
-import { RADIUS, SPACING } from "../../theme/tokens";
+import { SPACING } from "../../theme/tokens";
+import { SavingsHero } from "./SavingsHero";
 import { StatTile } from "./StatTile";
 import { StorageCard } from "./StorageCard";
 import { useStorageCapacity } from "./useStorageCapacity";
@@ -44,23 +41,12 @@ export function StatsScreen() {
         />
       }
     >
-      <View accessible style={styles.hero}>
-        <GradientFill gradient={GRADIENTS.hero} />
-        <SectionLabel color="onFill">
-          {translate("stats.savedLabel")}
-        </SectionLabel>
-        <AppText
-          testID="total-saved"
-          variant="figureHero"
-          color="onFill"
-          maxFontSizeMultiplier={1.1}
-        >
-          {formatBytes(totalBytesSaved)}
-        </AppText>
-        <AppText color="onFill">
-          {translate(isEmpty ? "stats.emptyCaption" : "stats.savedCaption")}
-        </AppText>
-      </View>
+      <SavingsHero
+        savedBytes={totalBytesSaved}
+        caption={translate(
+          isEmpty ? "stats.emptyCaption" : "stats.savedCaption",
+        )}
+      />
       <View style={styles.tiles}>
         <StatTile
           icon={Film}
@@ -88,11 +74,5 @@ export function StatsScreen() {
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    gap: 6,
-    padding: SPACING.xl,
-    borderRadius: RADIUS.card,
-    overflow: "hidden",
-  },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
 });

@@ -20,8 +20,8 @@ export const en = {
     pro: "Pro",
     requiresPro: "Requires Pro",
     retry: "Retry",
-    /** Joins the facts of one line, as in "1920×1080 · 322 MB". */
-    separator: " · ",
+    /** Joins the facts of one line, as in "1920×1080 · 322 MB". No line starts with its dot. */
+    separator: "\u00a0· ",
   },
 
   configure: {

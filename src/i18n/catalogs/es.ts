@@ -14,7 +14,7 @@ export const es: Catalog<"one"> = {
     pro: "Pro",
     requiresPro: "Requiere Pro",
     retry: "Reintentar",
-    separator: " · ",
+    separator: "\u00a0· ",
   },
 
   configure: {

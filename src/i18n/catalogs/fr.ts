@@ -17,7 +17,7 @@ export const fr: Catalog<"one"> = {
     pro: "Pro",
     requiresPro: "Nécessite Pro",
     retry: "Réessayer",
-    separator: " · ",
+    separator: "\u00a0· ",
   },
 
   configure: {

@@ -14,7 +14,7 @@ export const it: Catalog<"one"> = {
     pro: "Pro",
     requiresPro: "Richiede Pro",
     retry: "Riprova",
-    separator: " · ",
+    separator: "\u00a0· ",
   },
 
   configure: {

@@ -14,7 +14,7 @@ export const ja: Catalog = {
     pro: "Pro",
     requiresPro: "Proが必要です",
     retry: "再試行",
-    separator: " · ",
+    separator: "\u00a0· ",
   },
 
   configure: {

@@ -17,7 +17,7 @@ export const ro: Catalog<"one" | "few"> = {
     pro: "Pro",
     requiresPro: "Necesită Pro",
     retry: "Reîncearcă",
-    separator: " · ",
+    separator: "\u00a0· ",
   },
 
   configure: {
@@ -114,8 +114,8 @@ export const ro: Catalog<"one" | "few"> = {
       height: "înălțime",
       bitrateKbps: "kbps",
       targetSizeMB: "MB per videoclip",
-      trimStart: "de la, s",
-      trimEnd: "până la, s",
+      trimStart: "start, s",
+      trimEnd: "final, s",
     },
     fieldIssues: {
       empty: "Introdu un număr.",

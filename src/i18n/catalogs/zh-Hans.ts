@@ -14,7 +14,7 @@ export const zhHans: Catalog = {
     pro: "Pro",
     requiresPro: "需要 Pro",
     retry: "重试",
-    separator: " · ",
+    separator: "\u00a0· ",
   },
 
   configure: {

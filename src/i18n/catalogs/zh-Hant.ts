@@ -14,7 +14,7 @@ export const zhHant: Catalog = {
     pro: "Pro",
     requiresPro: "需要 Pro",
     retry: "重試",
-    separator: " · ",
+    separator: "\u00a0· ",
   },
 
   configure: {

@@ -18,6 +18,7 @@ export function BatchActions({ onAdd }: BatchActionsProps) {
   const navigation = useAppNavigation();
   const { queue, services } = useRuntime();
   const { translate } = useTranslator();
+  // Compact and without their icons, the three buttons share a line at 320 points.
   const { isNarrow } = useCompactLayout();
   const batchState = useBatch((state) => state.batch.state);
   const isImporting = useBatch((state) => state.isImporting);
@@ -43,7 +44,7 @@ export function BatchActions({ onAdd }: BatchActionsProps) {
     <ButtonRow>
       <ActionButton
         variant="secondary"
-        // Without their icons, the three buttons share a line at 320 points.
+        isCompact={isNarrow}
         icon={isNarrow ? undefined : Plus}
         label={translate("home.actions.add")}
         isDisabled={isImporting}
@@ -51,6 +52,7 @@ export function BatchActions({ onAdd }: BatchActionsProps) {
       />
       <ActionButton
         variant="secondary"
+        isCompact={isNarrow}
         icon={isNarrow ? undefined : SlidersHorizontal}
         label={translate("home.actions.configure")}
         isDisabled={batchState === "running"}
@@ -58,6 +60,7 @@ export function BatchActions({ onAdd }: BatchActionsProps) {
       />
       <ActionButton
         variant={action === "cancelAll" ? "danger" : "primary"}
+        isCompact={isNarrow}
         label={translate(`home.actions.${shownAction}`)}
         isDisabled={action === null}
         onPress={handlers[shownAction]}

@@ -1,13 +1,12 @@
 import { useLayoutEffect, useRef, type Ref } from "react";
 import type { View, ViewProps, ViewStyle } from "react-native";
 import Animated, {
-  Easing,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
 
-const SLIDE_TIMING = { duration: 250, easing: Easing.out(Easing.cubic) };
+const SLIDE_TIMING = { duration: 250 };
 
 interface SlidingCellProps extends ViewProps {
   ref?: Ref<View>;

@@ -47,7 +47,15 @@ export function createFfmpegTranscoder(): Transcoder {
         await runTranscode(
           buildFfmpegArguments(await createJob(request)),
           controller.signal,
-          (timeSec) => onProgress(Math.min(1, timeSec / plan.durationSec)),
+          // In ffmpeg 5 the time is that of the track that is furthest ahead, usually the audio.
+          ({ frameCount, timeSec }) =>
+            onProgress(
+              Math.min(
+                1,
+                timeSec / plan.durationSec,
+                frameCount / (plan.fps * plan.videoDurationSec),
+              ),
+            ),
         );
       } catch (cause) {
         throw cause instanceof CodedError

@@ -5,17 +5,23 @@ import { CodedError } from "../../src/types/errors";
 import { COMMON_FFMPEG_ARGUMENTS } from "./runFfmpeg";
 
 const PROGRESS_ARGUMENTS = ["-progress", "pipe:1", "-stats_period", "0.25"];
+const FRAME_COUNT_PATTERN = /^frame=(\d+)$/;
 const OUTPUT_TIME_PATTERN = /^out_time_us=(\d+)$/;
 const DISK_FULL_PATTERN = /No space left on device|quota exceeded/i;
 const MISSING_DECODER_PATTERN = /Decoder .* not found|no decoder found/i;
 /** A damaged stream logs a line per frame. */
 const MAX_LOG_LENGTH = 4000;
 
+interface FfmpegProgress {
+  frameCount: number;
+  timeSec: number;
+}
+
 /** Settles after the process has exited. */
 export async function runTranscode(
   ffmpegArguments: string[],
   signal: AbortSignal,
-  onOutputTime: (timeSec: number) => void,
+  onProgress: (progress: FfmpegProgress) => void,
 ): Promise<void> {
   signal.throwIfAborted();
   const child = spawn(
@@ -29,9 +35,13 @@ export async function runTranscode(
   child.stderr.setEncoding("utf8").on("data", (text: string) => {
     log = (log + text).slice(-MAX_LOG_LENGTH);
   });
+  let frameCount = 0;
   createInterface(child.stdout).on("line", (line) => {
+    frameCount = Number(FRAME_COUNT_PATTERN.exec(line)?.[1] ?? frameCount);
     const microseconds = OUTPUT_TIME_PATTERN.exec(line)?.[1];
-    if (microseconds) onOutputTime(Number(microseconds) / 1e6);
+    if (microseconds) {
+      onProgress({ frameCount, timeSec: Number(microseconds) / 1e6 });
+    }
   });
 
   const [exitCode] = await once(child, "close");

@@ -1,9 +1,10 @@
 import { chmod, rm, writeFile } from "node:fs/promises";
 import { delimiter, dirname } from "node:path";
-import { fileURLToPath } from "node:url";
+import { fileURLToPath, pathToFileURL } from "node:url";
 import { afterEach, describe, expect, it, vi } from "vitest";
 import { createFfmpegTranscoder } from "../ffmpeg/createFfmpegTranscoder";
 import { runFfmpeg } from "../ffmpeg/runFfmpeg";
+import { createPlan } from "../fixtures";
 import { waitForRunEnd } from "../node/runtimeActions";
 import { getSamplePath } from "../samples/getSamplePath";
 import { SAMPLES } from "../samples/sampleVideos";
@@ -21,18 +22,20 @@ function copyStreams(ffmpegArguments) {
     runFfmpeg(["-i", sourcePath, "-c", "copy", ...ffmpegArguments, outputPath]);
 }
 
-/** Puts a script in the place of ffmpeg. It writes part of the output, its last argument, and reports a full disk. */
-async function simulateFullDisk(exitCode) {
-  const scriptPath = await createFile(
-    "ffmpeg",
-    `#!/bin/sh
-     for output; do :; done
-     echo partial > "\${output#file:}"
-     echo "Error writing trailer: No space left on device" >&2
-     exit ${exitCode}`,
-  );
+/** Puts a shell script in the place of ffmpeg until the test ends. */
+async function stubFfmpeg(script) {
+  const scriptPath = await createFile("ffmpeg", `#!/bin/sh\n${script}`);
   await chmod(scriptPath, 0o755);
   vi.stubEnv("PATH", dirname(scriptPath) + delimiter + process.env.PATH);
+}
+
+/** Writes part of the output, which is the last argument, and reports a full disk. */
+function simulateFullDisk(exitCode) {
+  return stubFfmpeg(`
+    for output; do :; done
+    echo partial > "\${output#file:}"
+    echo "Error writing trailer: No space left on device" >&2
+    exit ${exitCode}`);
 }
 
 describe("a transcoder that reports success", () => {
@@ -83,6 +86,29 @@ it.for([0, 1])(
     ]);
   },
 );
+
+it("reports the video's progress when the audio is already complete", async () => {
+  const transcoder = createFfmpegTranscoder();
+  const sourceUri = pathToFileURL(
+    await generateVideo({ audioSources: [TONE_SOURCE] }),
+  ).href;
+  const source = await transcoder.probeVideo(sourceUri);
+  const request = {
+    jobId: "job",
+    sourceUri,
+    source,
+    outputUri: `${sourceUri}.output.mp4`,
+    plan: createPlan({}, source),
+  };
+  const fractions = [];
+  await stubFfmpeg("echo frame=15; echo out_time_us=1000000");
+
+  await transcoder.transcodeVideo(request, (fraction) =>
+    fractions.push(fraction),
+  );
+
+  expect(fractions).toEqual([0.5]);
+});
 
 it("reports a source that has disappeared", async () => {
   const app = await launchMediaApp();

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import {
   flushPromises,
   launchTestApp,
@@ -31,6 +31,20 @@ describe("progress", () => {
     expect(app.stores.progress.getState().runProgress.fraction).toBeCloseTo(
       0.25,
     );
+  });
+
+  it("gives the run at least the time that its slowest video needs", async ({
+    onTestFinished,
+  }) => {
+    vi.useFakeTimers();
+    onTestFinished(() => vi.useRealTimers());
+    const app = await startRun(2);
+    const slowJob = app.services.encoder.getJob("clip-1.mp4");
+    slowJob.reportProgress(0);
+    vi.advanceTimersByTime(4000);
+    app.services.encoder.getJob("clip-2.mp4").reportProgress(0.9);
+    slowJob.reportProgress(0.1);
+    expect(app.stores.progress.getState().runProgress.etaSec).toBeCloseTo(36);
   });
 
   it("writes nothing to storage", async () => {

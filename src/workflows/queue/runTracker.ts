@@ -58,6 +58,16 @@ export function createRunTracker({ stores }: WorkflowContext) {
     workByVideoId.set(videoId, work);
   }
 
+  /** A run cannot end before its slowest active video. */
+  function getRunEtaSec(): number | null {
+    const videoEtas = [...activePasses.values()].map(
+      ({ etaSec }) => etaSec ?? 0,
+    );
+    return runEstimate.etaSec === null
+      ? null
+      : Math.max(runEstimate.etaSec, ...videoEtas);
+  }
+
   function publishProgress() {
     const fraction = clampNumber(
       totals.completedCost / Math.max(1, totals.expectedCost),
@@ -72,7 +82,7 @@ export function createRunTracker({ stores }: WorkflowContext) {
         doneCount: totals.doneCount,
         savedBytes: totals.savedBytes,
         fraction,
-        etaSec: runEstimate.etaSec,
+        etaSec: getRunEtaSec(),
       },
     });
   }

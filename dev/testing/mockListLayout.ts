@@ -6,7 +6,7 @@ import {
 } from "react-native";
 
 const LIST_WIDTH = 390;
-const LIST_HEIGHT = 844;
+const VIEWPORT_HEIGHT = 844;
 export const ROW_HEIGHT = 100;
 
 function measureLayout(
@@ -15,7 +15,7 @@ function measureLayout(
   onSuccess: MeasureLayoutOnSuccessCallback,
 ) {
   const isRow = StyleSheet.flatten(this.props.style)?.position === "absolute";
-  onSuccess(0, 0, LIST_WIDTH, isRow ? ROW_HEIGHT : LIST_HEIGHT);
+  onSuccess(0, 0, LIST_WIDTH, isRow ? ROW_HEIGHT : VIEWPORT_HEIGHT);
 }
 
 /** Gives FlashList the sizes of a phone. Without it, every view measures 0 by 0. */

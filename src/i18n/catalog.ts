@@ -7,12 +7,12 @@ interface PluralMessage {
   other: string;
 }
 
-type TranslatedSection<Section, Category extends PluralCategory> = {
-  [Key in keyof Section]: Section[Key] extends string
+type TranslatedSection<CatalogNode, Category extends PluralCategory> = {
+  [Key in keyof CatalogNode]: CatalogNode[Key] extends string
     ? string
-    : Section[Key] extends PluralMessage
+    : CatalogNode[Key] extends PluralMessage
       ? Record<Category | "other", string>
-      : TranslatedSection<Section[Key], Category>;
+      : TranslatedSection<CatalogNode[Key], Category>;
 };
 
 /**
@@ -22,11 +22,12 @@ type TranslatedSection<Section, Category extends PluralCategory> = {
 export type Catalog<Category extends PluralCategory = "other"> =
   TranslatedSection<typeof en, Category>;
 
-type MessagePath<Section> = {
-  [Key in keyof Section & string]: Section[Key] extends string | PluralMessage
+type MessagePath<CatalogNode> = {
+  [Key in keyof CatalogNode & string]: CatalogNode[Key] extends
+    string | PluralMessage
     ? Key
-    : `${Key}.${MessagePath<Section[Key]>}`;
-}[keyof Section & string];
+    : `${Key}.${MessagePath<CatalogNode[Key]>}`;
+}[keyof CatalogNode & string];
 
 export type TranslationKey = MessagePath<typeof en>;
 

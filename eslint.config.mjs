@@ -1,6 +1,6 @@
 import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
-import typescriptEslint from "typescript-eslint";
+import { parser as typescriptParser } from "typescript-eslint";
 
 const TEST_FILES = ["**/__tests__/**", "**/*.test.{ts,tsx}"];
 
@@ -36,7 +36,7 @@ const importZones = [
 export default defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "**/ios/", "**/android/"]),
   expoConfig,
-  { files: ["**/*.mts"], languageOptions: { parser: typescriptEslint.parser } },
+  { files: ["**/*.mts"], languageOptions: { parser: typescriptParser } },
   {
     files: ["**/*.{ts,tsx}"],
     rules: {
@@ -53,7 +53,7 @@ export default defineConfig([
     files: ["{src,modules}/**/*.{ts,tsx}", "index.tsx"],
     ignores: TEST_FILES,
     languageOptions: {
-      parser: typescriptEslint.parser,
+      parser: typescriptParser,
       parserOptions: { projectService: true },
     },
     rules: {

@@ -12,7 +12,7 @@ export interface ContractEnvironment {
   loadSample(fileName: string): Promise<string>;
 }
 
-export type ContractContext = ReturnType<typeof createContractContext>;
+type ContractContext = ReturnType<typeof createContractContext>;
 
 export interface ContractCase {
   title: string;

@@ -1,5 +1,5 @@
 /** A scene is 100 units high. `width` is in the same units. */
-export interface SceneFrame {
+interface SceneFrame {
   width: number;
   timeSec: number;
 }
